@@ -1,0 +1,3 @@
+// firebase-functions logs one debug line for every call, through the
+// console.debug that it finds when it loads. Import this module before it.
+console.debug = () => {};
