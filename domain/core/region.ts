@@ -1,0 +1,2 @@
+/** Seoul. */
+export const FUNCTIONS_REGION = 'asia-northeast3';
