@@ -1,0 +1,6 @@
+import type { kycContract } from '../../../domain/kyc/contract';
+import type { ServerArea } from '../core/serverArea';
+
+export const kycArea: ServerArea<typeof kycContract> = {
+  createHandlers: () => ({}),
+};

@@ -1,0 +1,3 @@
+export interface PhotoStorage {
+  bucketName: string;
+}

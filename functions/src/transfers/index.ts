@@ -1,0 +1,6 @@
+import type { transfersContract } from '../../../domain/transfers/contract';
+import type { ServerArea } from '../core/serverArea';
+
+export const transfersArea: ServerArea<typeof transfersContract> = {
+  createHandlers: () => ({}),
+};
