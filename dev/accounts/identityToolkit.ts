@@ -1,0 +1,30 @@
+import { DEV_API_KEY, getLoopbackUrl } from '../environment/ports';
+import { getPorts } from '../environment/processEnvironment';
+
+async function requestIdToken(
+  method: string,
+  credentials: object,
+): Promise<string> {
+  const origin = getLoopbackUrl(getPorts().auth);
+  const response = await fetch(
+    `${origin}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=${DEV_API_KEY}`,
+    {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ ...credentials, returnSecureToken: true }),
+    },
+  );
+  if (!response.ok) {
+    throw new Error(`${method} failed: body=${await response.text()}`);
+  }
+  return ((await response.json()) as { idToken: string }).idToken;
+}
+
+/** Returns an ID token that has no MFA session. */
+export function signInWithPassword(email: string, password: string) {
+  return requestIdToken('signInWithPassword', { email, password });
+}
+
+export function signInWithCustomToken(token: string) {
+  return requestIdToken('signInWithCustomToken', { token });
+}

@@ -1,0 +1,7 @@
+import type { ServerDependencies } from '../../functions/src/core/dependencies';
+
+export async function seedTestLogins(
+  dependencies: ServerDependencies,
+): Promise<void> {
+  void dependencies;
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export async function startMailServer() {
+  return { router: Router(), async stop() {} };
+}

@@ -1,0 +1,5 @@
+import type { PhotoStorage } from '../../functions/src/photos/photoStorage';
+
+export function createLocalPhotoStorage(): PhotoStorage {
+  return { bucketName: 'demo-naru-photos' };
+}
