@@ -1,5 +1,12 @@
 import { Router } from 'express';
+import { getPorts } from '../environment/processEnvironment';
+import { startSmtpServer } from './startSmtpServer';
 
+/** Starts the local SMTP server. `GET /` on the router lists its mail. */
 export async function startMailServer() {
-  return { router: Router(), async stop() {} };
+  const smtpServer = await startSmtpServer(getPorts().smtp);
+  const router = Router().get('/', (_, response) => {
+    response.json(smtpServer.getReceivedMail());
+  });
+  return { router, stop: smtpServer.stop };
 }

@@ -1,7 +1,8 @@
-import type { AreaContract } from '../core/contractTypes';
+import { defineCollection, type AreaContract } from '../core/contractTypes';
+import type { OutboxMail } from './types';
 
 export const mailContract = {
-  collections: {},
+  collections: { mailOutbox: defineCollection<OutboxMail>('server') },
   callables: {},
   errorCodes: [],
   staffErrorCodes: [],

@@ -1,0 +1,7 @@
+import type { Mail } from '../../domain/mail/types';
+import type { EpochMs } from '../../domain/time/duration';
+
+export interface ReceivedMail extends Mail {
+  id: string;
+  receivedAt: EpochMs;
+}

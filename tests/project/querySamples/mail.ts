@@ -1,0 +1,3 @@
+import { queryDueMail } from '../../../domain/mail/queries';
+
+export default { queryDueMail: [queryDueMail(0)] };
