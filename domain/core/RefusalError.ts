@@ -21,3 +21,8 @@ export function toRefusalError(error: unknown): RefusalError {
     ? error
     : new RefusalError('unexpected_error', { cause: String(error) });
 }
+
+/** True if the call may have committed, so a retry must reuse its key. */
+export function isOutcomeUnknown({ code }: RefusalError): boolean {
+  return ['timeout', 'no_response', 'unexpected_error'].includes(code);
+}
