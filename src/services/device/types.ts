@@ -1,6 +1,15 @@
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import type { Language } from '../../../domain/reference/types';
+import type { DatePickerDialogProps } from './datePickerTypes';
+import type { KeychainService } from './keychainTypes';
+import type { LocalNotificationService } from './notificationTypes';
+import type {
+  CameraService,
+  FileUploader,
+  GalleryService,
+  PhotoConverter,
+} from './photoTypes';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -28,6 +37,36 @@ export interface DeviceInfoService {
   getPreferredLanguage(): Language;
 }
 
+/** `inactive`: visible without focus, as under a system prompt. */
+export type AppActivity = 'active' | 'inactive' | 'background';
+
+export interface AppStateService {
+  getAppState(): AppActivity;
+  /** Reports each change. Returns an unsubscribe. */
+  watchAppState(listener: (state: AppActivity) => void): () => void;
+}
+
+export interface TextFile {
+  /** With its extension, such as `statement.csv`. */
+  fileName: string;
+  mimeType: string;
+  /** Written as UTF-8. */
+  content: string;
+}
+
+export type ShareResult = 'shared' | 'cancelled' | 'failed';
+
+export interface ShareService {
+  shareText(text: string): Promise<ShareResult>;
+  shareFile(file: TextFile): Promise<ShareResult>;
+}
+
+export interface LinkService {
+  /** `unsupported`: no installed app handles the URL's scheme. */
+  openUrl(url: string): Promise<'opened' | 'unsupported'>;
+  openAppSettings(): Promise<void>;
+}
+
 /** Everything that needs native code. */
 export interface DeviceServices {
   storage: KeyValueStorage;
@@ -35,6 +74,16 @@ export interface DeviceServices {
   haptics: HapticsService;
   connectivity: ConnectivityService;
   deviceInfo: DeviceInfoService;
+  appState: AppStateService;
+  camera: CameraService;
+  gallery: GalleryService;
+  photoConverter: PhotoConverter;
+  fileUploader: FileUploader;
+  keychain: KeychainService;
+  localNotifications: LocalNotificationService;
+  share: ShareService;
+  links: LinkService;
+  DatePickerDialog: ComponentType<DatePickerDialogProps>;
   /** A text input that moves its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }
