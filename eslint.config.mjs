@@ -62,7 +62,7 @@ const restrictAppLayer = (files, ...upperLayers) =>
   ]);
 
 export default defineConfig(
-  globalIgnores(['**/build/', 'functions/lib/', 'android/', 'ios/']),
+  globalIgnores(['build/', 'functions/lib/', 'android/', 'ios/']),
   js.configs.recommended,
   typescript.configs.strict,
   {
