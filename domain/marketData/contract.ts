@@ -1,8 +1,11 @@
 import { defineCollection, type AreaContract } from '../core/contractTypes';
-import type { Ticker } from './types';
+import type { CandlePage, Ticker } from './types';
 
 export const marketDataContract = {
-  collections: { tickers: defineCollection<Ticker>('public') },
+  collections: {
+    tickers: defineCollection<Ticker>('public'),
+    candles: defineCollection<CandlePage>('public'),
+  },
   callables: {},
   errorCodes: [],
   staffErrorCodes: [],

@@ -1,7 +1,12 @@
-import type { AreaContract } from '../core/contractTypes';
+import { defineCollection, type AreaContract } from '../core/contractTypes';
+import type { PriceAlert, PriceAlertThresholds, PriceCrossing } from './types';
 
 export const priceAlertsContract = {
-  collections: {},
+  collections: {
+    priceAlerts: defineCollection<PriceAlert>('owner'),
+    priceAlertThresholds: defineCollection<PriceAlertThresholds>('server'),
+    priceCrossings: defineCollection<PriceCrossing>('server'),
+  },
   callables: {},
   errorCodes: [],
   staffErrorCodes: [],
