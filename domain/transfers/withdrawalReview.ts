@@ -1,0 +1,53 @@
+import { Decimal, type DecimalString } from '../money/decimal';
+import { KRW } from '../reference/types';
+import { DAY_MS, HOUR_MS, type EpochMs } from '../time/duration';
+import type { ReviewReason } from './types';
+
+/** Applies to one withdrawal and to the rolling total. Equal is not above. */
+export const REVIEW_THRESHOLD_KRW = '10000000';
+export const ROLLING_TOTAL_WINDOW_MS = DAY_MS;
+const FIRST_DEPOSIT_WINDOW_MS = 72 * HOUR_MS;
+
+export interface ReviewInput {
+  symbol: string;
+  /** Absent if the asset has no price. */
+  valueKrw?: DecimalString;
+  /** Won value of the user's other withdrawals in the rolling window. */
+  rollingTotalKrw: DecimalString;
+  isNewAddress: boolean;
+  firstKrwDepositAt?: EpochMs;
+  now: EpochMs;
+}
+
+export function findReviewReasons(input: ReviewInput): ReviewReason[] {
+  const valueKrw = new Decimal(input.valueKrw ?? 0);
+  const reasons: ReviewReason[] = [];
+  if (valueKrw.gt(REVIEW_THRESHOLD_KRW)) {
+    reasons.push('large_amount');
+  } else if (valueKrw.plus(input.rollingTotalKrw).gt(REVIEW_THRESHOLD_KRW)) {
+    reasons.push('daily_total');
+  }
+  if (input.isNewAddress) {
+    reasons.push('new_address');
+  }
+  if (
+    input.symbol !== KRW &&
+    input.firstKrwDepositAt !== undefined &&
+    input.now < input.firstKrwDepositAt + FIRST_DEPOSIT_WINDOW_MS
+  ) {
+    reasons.push('recent_first_deposit');
+  }
+  if (input.valueKrw === undefined) {
+    reasons.push('no_price');
+  }
+  return reasons;
+}
+
+export function calculateReviewAllowance(
+  rollingTotalKrw: DecimalString,
+): DecimalString {
+  return Decimal.max(
+    0,
+    Decimal.sub(REVIEW_THRESHOLD_KRW, rollingTotalKrw),
+  ).toFixed();
+}
