@@ -1,8 +1,9 @@
 import type { AreaContract } from '../core/contractTypes';
+import { photosContract } from '../photos/contract';
 
 export const kycContract = {
-  collections: {},
-  callables: {},
-  errorCodes: [],
+  collections: { ...photosContract.collections },
+  callables: { ...photosContract.callables },
+  errorCodes: [...photosContract.errorCodes],
   staffErrorCodes: [],
 } as const satisfies AreaContract;

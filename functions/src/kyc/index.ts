@@ -1,6 +1,9 @@
 import type { kycContract } from '../../../domain/kyc/contract';
 import type { ServerArea } from '../core/serverArea';
+import { createPhotoUpload } from '../photos/createPhotoUpload';
+import { deleteUnusedPhotos } from '../photos/deleteUnusedPhotos';
 
 export const kycArea: ServerArea<typeof kycContract> = {
-  createHandlers: () => ({}),
+  createHandlers: () => ({ createPhotoUpload }),
+  schedules: { deleteUnusedPhotos },
 };

@@ -1,0 +1,14 @@
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { getPortOffset, getPorts } from '../environment/processEnvironment';
+
+export const PHOTO_BUCKET_NAME = 'demo-naru-photos';
+
+export function getPhotoDirectory(): string {
+  return path.resolve('.dev-data', `photos-${getPortOffset()}`);
+}
+
+/** Processes with different working directories share this file. */
+export function getSigningKeyFile(): string {
+  return path.join(tmpdir(), `naru-photo-key-${getPorts().control}.json`);
+}

@@ -1,0 +1,2 @@
+export const MAX_PHOTO_SIZE_BYTES = 10 * 1024 * 1024;
+export const MAX_PHOTO_UPLOADS_PER_HOUR = 20;
