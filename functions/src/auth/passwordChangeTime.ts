@@ -1,0 +1,52 @@
+import type { User } from '../../../domain/auth/types';
+import { RefusalError } from '../../../domain/core/RefusalError';
+import { SECOND_MS, type EpochMs } from '../../../domain/time/duration';
+import type { SessionCaller } from '../core/authorizeCaller';
+import type { ServerDependencies } from '../core/dependencies';
+import { getDocumentRef } from '../core/firestore';
+
+/** Auth also sets `tokensValidAfterTime` when it creates the user. */
+const CREATION_TOLERANCE_MS = 2 * SECOND_MS;
+
+/**
+ * Returns when Auth last revoked the user's tokens, which it does for every
+ * password change, including those by reset e-mail and by the client SDK.
+ */
+export async function readTokenRevocationTime(
+  { auth }: Pick<ServerDependencies, 'auth'>,
+  userId: string,
+): Promise<EpochMs | undefined> {
+  const [authUser] = (await auth.getUsers([{ uid: userId }])).users;
+  if (!authUser || authUser.disabled) {
+    throw new RefusalError('sign_in_required');
+  }
+  const { creationTime } = authUser.metadata;
+  const revokedAt = Date.parse(authUser.tokensValidAfterTime ?? creationTime);
+  return revokedAt - Date.parse(creationTime) > CREATION_TOLERANCE_MS
+    ? revokedAt
+    : undefined;
+}
+
+/** Returns the time of the latest password change by any route, if any. */
+export async function readPasswordChangeTime(
+  dependencies: Pick<ServerDependencies, 'auth'>,
+  user: User,
+): Promise<EpochMs | undefined> {
+  const changeTimes = [
+    user.passwordChangedAt,
+    await readTokenRevocationTime(dependencies, user.id),
+  ].filter(time => time !== undefined);
+  return changeTimes.length > 0 ? Math.max(...changeTimes) : undefined;
+}
+
+/** Revokes and refuses a session that is older than the current password. */
+export async function assertSessionPostdatesPassword(
+  dependencies: ServerDependencies,
+  { session }: SessionCaller,
+): Promise<void> {
+  const revokedAt = await readTokenRevocationTime(dependencies, session.userId);
+  if (revokedAt !== undefined && session.createdAt < revokedAt) {
+    await getDocumentRef(dependencies.firestore, 'sessions', session.id).delete();
+    throw new RefusalError('session_required');
+  }
+}
