@@ -47,3 +47,8 @@ export const deviceNameSchema = z
   .overwrite(name => name.replace(/\s+/g, ' '))
   .trim()
   .min(1);
+
+/** The format that firestore.rules accepts for a device token. */
+export const pushTokenSchema = z.string().regex(/^[\w:-]{8,256}$/);
+
+export const mfaCodeRequestSchema = z.strictObject({ mfaCode: mfaCodeSchema });

@@ -3,9 +3,14 @@ import { RefusalError } from '../../../domain/core/RefusalError';
 import { readDocument } from '../core/firestore';
 import type { CallHandler } from '../core/serverArea';
 import { runTransaction, setDocument } from '../core/transaction';
+import { assertSessionPostdatesPassword } from './passwordChangeTime';
 
-export const extendSession: CallHandler<'extendSession'> = (_, context) =>
-  runTransaction(context, async scope => {
+export const extendSession: CallHandler<'extendSession'> = async (
+  _,
+  context,
+) => {
+  await assertSessionPostdatesPassword(context, context.caller);
+  return runTransaction(context, async scope => {
     // Read again, so that a concurrent revocation is not undone.
     const session = await readDocument(
       scope,
@@ -19,3 +24,4 @@ export const extendSession: CallHandler<'extendSession'> = (_, context) =>
     setDocument(scope, 'sessions', { ...session, expiresAt });
     return { expiresAt };
   });
+};

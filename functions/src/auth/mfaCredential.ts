@@ -3,6 +3,8 @@ import type { MfaCredential, User } from '../../../domain/auth/types';
 import { RefusalError } from '../../../domain/core/RefusalError';
 import type { ServerSettings } from '../core/dependencies';
 import { readDocument, type ReadScope } from '../core/firestore';
+import { setDocument, type TransactionScope } from '../core/transaction';
+import { generateRecoveryCodes, hashRecoveryCode } from './recoveryCodes';
 import { encryptSecret } from './secretEncryption';
 
 export interface MfaAccount {
@@ -35,4 +37,19 @@ export async function requireMfaAccount(
     throw new RefusalError('mfa_not_enrolled');
   }
   return { user, credential };
+}
+
+/** Stores `credential` as active, and returns its new recovery codes. */
+export function activateCredential(
+  scope: TransactionScope,
+  credential: MfaCredential,
+): string[] {
+  const recoveryCodes = generateRecoveryCodes();
+  setDocument(scope, 'mfaCredentials', {
+    ...credential,
+    state: 'active',
+    recoveryCodeHashes: recoveryCodes.map(hashRecoveryCode),
+    replacement: undefined,
+  });
+  return recoveryCodes;
 }

@@ -1,7 +1,7 @@
 import type { User } from '../../../domain/auth/types';
 import { RefusalError } from '../../../domain/core/RefusalError';
 import { SECOND_MS, type EpochMs } from '../../../domain/time/duration';
-import type { SessionCaller } from '../core/authorizeCaller';
+import type { PasswordCaller, SessionCaller } from '../core/authorizeCaller';
 import type { ServerDependencies } from '../core/dependencies';
 import { getDocumentRef } from '../core/firestore';
 
@@ -46,7 +46,30 @@ export async function assertSessionPostdatesPassword(
 ): Promise<void> {
   const revokedAt = await readTokenRevocationTime(dependencies, session.userId);
   if (revokedAt !== undefined && session.createdAt < revokedAt) {
-    await getDocumentRef(dependencies.firestore, 'sessions', session.id).delete();
+    await getDocumentRef(
+      dependencies.firestore,
+      'sessions',
+      session.id,
+    ).delete();
     throw new RefusalError('session_required');
   }
+}
+
+/**
+ * Refuses a token that the current password did not issue: one from an older
+ * password, or a revoked session's own token, which Auth keeps refreshing.
+ * Returns the result of `readTokenRevocationTime`.
+ */
+export async function verifyPasswordToken(
+  dependencies: ServerDependencies,
+  { userId, token }: PasswordCaller,
+): Promise<EpochMs | undefined> {
+  const revokedAt = await readTokenRevocationTime(dependencies, userId);
+  if (
+    token.firebase.sign_in_provider !== 'password' ||
+    token.auth_time * SECOND_MS < (revokedAt ?? 0)
+  ) {
+    throw new RefusalError('sign_in_required');
+  }
+  return revokedAt;
 }

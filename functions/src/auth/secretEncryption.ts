@@ -19,7 +19,9 @@ export function encryptSecret(
   const key = Buffer.from(mfaEncryptionKey, 'base64');
   const cipher = createCipheriv(ALGORITHM, key, iv).setAAD(Buffer.from(userId));
   const ciphertext = Buffer.concat([cipher.update(secret), cipher.final()]);
-  return Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString('base64');
+  return Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString(
+    'base64',
+  );
 }
 
 export function decryptSecret(
@@ -33,5 +35,8 @@ export function decryptSecret(
     .setAAD(Buffer.from(userId))
     .setAuthTag(bytes.subarray(IV_BYTES, IV_BYTES + TAG_BYTES));
   const ciphertext = bytes.subarray(IV_BYTES + TAG_BYTES);
-  return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+  return Buffer.concat([
+    decipher.update(ciphertext),
+    decipher.final(),
+  ]).toString();
 }
