@@ -16,6 +16,7 @@ const DEV_CODE = forbidDirectories('dev', 'tests', 'benchmarks');
 
 const NATIVE_LIBRARIES = {
   group: [
+    '@lodev09/*',
     '@notifee/*',
     '@react-native-async-storage/*',
     '@react-native-clipboard/*',
