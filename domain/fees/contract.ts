@@ -1,8 +1,15 @@
-import type { AreaContract } from '../core/contractTypes';
+import * as z from 'zod';
+import { defineCallable, type AreaContract } from '../core/contractTypes';
+import { documentIdSchema } from '../core/schemas';
 
 export const feesContract = {
   collections: {},
-  callables: {},
-  errorCodes: [],
+  callables: {
+    switchFeePlan: defineCallable(
+      'active',
+      z.strictObject({ feePlanId: documentIdSchema }),
+    ).returns<{ feePlanId: string }>(),
+  },
+  errorCodes: ['fee_plan_cooldown'],
   staffErrorCodes: [],
 } as const satisfies AreaContract;
