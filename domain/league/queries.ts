@@ -1,0 +1,85 @@
+import type { QuerySpec } from '../core/query';
+import type { EpochMs } from '../time/duration';
+import type { ReviewState } from './types';
+
+const RECENT_SEASON_COUNT = 12;
+
+/** The most values that Firestore accepts in an `in` filter. */
+export const MAX_USER_IDS_PER_QUERY = 30;
+
+export function queryRecentSeasons(): QuerySpec<'leagueSeasons'> {
+  return {
+    collection: 'leagueSeasons',
+    orderBy: [['number', 'desc']],
+    limit: RECENT_SEASON_COUNT,
+  };
+}
+
+export function queryDueSeasons(now: EpochMs): QuerySpec<'leagueSeasons'> {
+  return {
+    collection: 'leagueSeasons',
+    filters: [['nextRefreshAt', '<=', now]],
+    orderBy: [['nextRefreshAt', 'asc']],
+    limit: RECENT_SEASON_COUNT,
+  };
+}
+
+export function querySeasonEntries(
+  seasonId: string,
+): QuerySpec<'leagueEntries'> {
+  return {
+    collection: 'leagueEntries',
+    filters: [['seasonId', '==', seasonId]],
+  };
+}
+
+export function queryUserLeagueEntries(
+  userId: string,
+): QuerySpec<'leagueEntries'> {
+  return { collection: 'leagueEntries', filters: [['userId', '==', userId]] };
+}
+
+export function queryOwnLeagueEntry(
+  userId: string,
+  seasonId: string,
+): QuerySpec<'leagueEntries'> {
+  return {
+    collection: 'leagueEntries',
+    filters: [
+      ['userId', '==', userId],
+      ['seasonId', '==', seasonId],
+    ],
+    limit: 1,
+  };
+}
+
+export function queryFlaggedEntries(
+  reviewState: ReviewState,
+): QuerySpec<'leagueEntries'> {
+  return {
+    collection: 'leagueEntries',
+    filters: [['reviewState', '==', reviewState]],
+    orderBy: [['joinedAt', 'desc']],
+  };
+}
+
+export function queryEntrantBalances(
+  userIds: readonly string[],
+): QuerySpec<'balances'> {
+  return { collection: 'balances', filters: [['userId', 'in', userIds]] };
+}
+
+/** Completed transfers, oldest first: no other has `completedAt`. */
+export function queryEntrantTransfers(
+  userIds: readonly string[],
+  completedSince: EpochMs,
+): QuerySpec<'transfers'> {
+  return {
+    collection: 'transfers',
+    filters: [
+      ['userId', 'in', userIds],
+      ['completedAt', '>=', completedSince],
+    ],
+    orderBy: [['completedAt', 'asc']],
+  };
+}
