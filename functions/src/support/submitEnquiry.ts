@@ -1,0 +1,74 @@
+import { RefusalError } from '../../../domain/core/RefusalError';
+import { queryUserEnquiries } from '../../../domain/support/queries';
+import { MAX_ENQUIRIES_PER_DAY } from '../../../domain/support/schemas';
+import type { Enquiry } from '../../../domain/support/types';
+import { DAY_MS } from '../../../domain/time/duration';
+import { readDocument, readQuery } from '../core/firestore';
+import {
+  assertSameRequest,
+  deriveDocumentId,
+  hashRequest,
+} from '../core/idempotency';
+import type { CallHandler } from '../core/serverArea';
+import {
+  createDocument,
+  runTransaction,
+  type TransactionScope,
+} from '../core/transaction';
+import { enqueueMail } from '../mail/enqueueMail';
+import { acceptPhoto } from '../photos/acceptPhoto';
+import { createEnquiryMail } from './enquiryMail';
+
+/** The limit applies to any period of 24 hours. */
+async function assertBelowDailyLimit(scope: TransactionScope, userId: string) {
+  const latestEnquiries = await readQuery(
+    scope,
+    queryUserEnquiries(userId, MAX_ENQUIRIES_PER_DAY),
+  );
+  const oldestCounted = latestEnquiries[MAX_ENQUIRIES_PER_DAY - 1];
+  const retryAt = oldestCounted && oldestCounted.createdAt + DAY_MS;
+  if (retryAt !== undefined && scope.now < retryAt) {
+    throw new RefusalError('enquiry_daily_limit', { retryAt });
+  }
+}
+
+export const submitEnquiry: CallHandler<'submitEnquiry'> = async (
+  request,
+  context,
+) => {
+  const { idempotencyKey, ...fields } = request;
+  const { userId, user } = context.caller;
+  if (fields.attachmentRef) {
+    await acceptPhoto(context, {
+      userId,
+      photoRef: fields.attachmentRef,
+      purpose: 'enquiry',
+    });
+  }
+
+  const id = deriveDocumentId('enquiry', userId, idempotencyKey);
+  return runTransaction(context, async scope => {
+    const storedEnquiry = await readDocument(scope, 'enquiries', id);
+    if (storedEnquiry) {
+      assertSameRequest(storedEnquiry, request);
+      return storedEnquiry;
+    }
+    await assertBelowDailyLimit(scope, userId);
+
+    const enquiry: Enquiry = {
+      ...fields,
+      id,
+      userId,
+      state: 'open',
+      createdAt: scope.now,
+      requestHash: hashRequest(request),
+    };
+    createDocument(scope, 'enquiries', enquiry);
+    enqueueMail(scope, {
+      ...createEnquiryMail(enquiry, user.email),
+      to: scope.settings.supportMailAddress,
+      replyTo: user.email,
+    });
+    return enquiry;
+  });
+};
