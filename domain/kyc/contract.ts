@@ -14,6 +14,6 @@ export const kycContract = {
     bankAccountClaims: defineCollection<BankAccountClaim>('server'),
   },
   callables: { ...photosContract.callables },
-  errorCodes: [...photosContract.errorCodes],
+  errorCodes: [...photosContract.errorCodes, 'bank_account_in_use'],
   staffErrorCodes: [],
 } as const satisfies AreaContract;
