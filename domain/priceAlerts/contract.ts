@@ -1,4 +1,9 @@
-import { defineCollection, type AreaContract } from '../core/contractTypes';
+import {
+  defineCallable,
+  defineCollection,
+  type AreaContract,
+} from '../core/contractTypes';
+import { createPriceAlertSchema, deletePriceAlertSchema } from './schemas';
 import type { PriceAlert, PriceAlertThresholds, PriceCrossing } from './types';
 
 export const priceAlertsContract = {
@@ -7,7 +12,20 @@ export const priceAlertsContract = {
     priceAlertThresholds: defineCollection<PriceAlertThresholds>('server'),
     priceCrossings: defineCollection<PriceCrossing>('server'),
   },
-  callables: {},
-  errorCodes: [],
+  callables: {
+    createPriceAlert: defineCallable('active', createPriceAlertSchema).returns<{
+      alertId: string;
+    }>(),
+    deletePriceAlert: defineCallable(
+      'session',
+      deletePriceAlertSchema,
+    ).returns<{ alertId: string }>(),
+  },
+  errorCodes: [
+    'price_alert_already_reached',
+    'price_alert_exists',
+    'price_alert_limit_reached',
+    'price_alert_too_precise',
+  ],
   staffErrorCodes: [],
 } as const satisfies AreaContract;
