@@ -26,6 +26,8 @@ export interface User {
   role?: 'staff';
   frozenAt?: EpochMs;
   deletionRequestedAt?: EpochMs;
+  /** Set while staff close the account, which then cannot be cancelled. */
+  closureStartedAt?: EpochMs;
   /** Each of the next three times blocks withdrawals for 24 hours. */
   passwordChangedAt?: EpochMs;
   mfaResetAt?: EpochMs;

@@ -1,0 +1,24 @@
+import type { UserCollection } from '../../../domain/account/queries';
+import type { RecordCategory } from '../../../domain/account/retention';
+
+export interface ClosureRule {
+  collection: UserCollection;
+  /** Absent for documents that are erased. */
+  archiveAs?: RecordCategory;
+}
+
+/** What closing an account does to its documents. The ledger is untouched. */
+export const CLOSURE_POLICY: ClosureRule[] = [
+  { collection: 'addressBook' },
+  { collection: 'deviceTokens' },
+  { collection: 'mfaLockouts' },
+  { collection: 'notifications' },
+  { collection: 'priceAlerts' },
+  { collection: 'sessions' },
+  { collection: 'signInEvents' },
+  { collection: 'fills', archiveAs: 'trade' },
+  { collection: 'orders', archiveAs: 'trade' },
+  { collection: 'tradingDays', archiveAs: 'trade' },
+  { collection: 'transfers', archiveAs: 'trade' },
+  { collection: 'photos', archiveAs: 'identity' },
+];
