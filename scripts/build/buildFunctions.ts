@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import path from 'node:path';
+import functionsPackage from '../../functions/package.json';
+import type { Artefact } from './artefact';
+import { getFunctionsBundleOptions } from './functionsBundleOptions';
+
+export async function buildFunctions(): Promise<Artefact> {
+  const outputPath = path.join('functions', functionsPackage.main);
+  const { metafile } = await build({
+    ...getFunctionsBundleOptions('functions/src/index.ts', outputPath),
+    metafile: true,
+  });
+  return { outputPath, modulePaths: Object.keys(metafile.inputs) };
+}
