@@ -11,6 +11,7 @@ import {
   runTransaction,
   setDocument,
 } from '../../functions/src/core/transaction';
+import { claimBankAccount } from '../../functions/src/kyc/bankAccountClaims';
 import { fundAccount, type Funding } from './fundAccount';
 import { TEST_PASSWORD } from './testLogins';
 
@@ -67,6 +68,9 @@ export async function createAccount(
   const { secret: totpSecret } = createTotpEnrollment(email);
   const recoveryCodes = await runTransaction(dependencies, scope => {
     setDocument(scope, 'users', user);
+    if (user.bankAccount) {
+      claimBankAccount(scope, userId, user.bankAccount);
+    }
     const credential = createMfaCredential(scope.settings, userId, totpSecret);
     return user.mfaEnabled ? activateCredential(scope, credential) : [];
   });

@@ -10,6 +10,7 @@ import {
   setDocument,
   type TransactionScope,
 } from '../core/transaction';
+import { eraseLeagueAliases } from '../league/eraseLeagueAliases';
 import { ARCHIVE_PAGE_SIZE, archiveRecord } from './archive';
 import { CLOSURE_POLICY, type ClosureRule } from './closurePolicy';
 import { assertNoDeletionObstacle } from './deletionObstacles';
@@ -79,6 +80,7 @@ export async function closeAccount(
   if (authUsers.length > 0) {
     await dependencies.auth.deleteUser(userId);
   }
+  await eraseLeagueAliases(dependencies, userId);
   for (const rule of CLOSURE_POLICY) {
     await applyClosureRule(dependencies, userId, rule);
   }

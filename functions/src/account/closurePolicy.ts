@@ -10,6 +10,7 @@ export interface ClosureRule {
 /** What closing an account does to its documents. The ledger is untouched. */
 export const CLOSURE_POLICY: ClosureRule[] = [
   { collection: 'addressBook' },
+  { collection: 'bankAccountClaims' },
   { collection: 'deviceTokens' },
   { collection: 'mfaLockouts' },
   { collection: 'notifications' },
@@ -20,5 +21,8 @@ export const CLOSURE_POLICY: ClosureRule[] = [
   { collection: 'orders', archiveAs: 'trade' },
   { collection: 'tradingDays', archiveAs: 'trade' },
   { collection: 'transfers', archiveAs: 'trade' },
+  { collection: 'bankAccountChanges', archiveAs: 'identity' },
+  { collection: 'enquiries', archiveAs: 'identity' },
+  { collection: 'kycSubmissions', archiveAs: 'identity' },
   { collection: 'photos', archiveAs: 'identity' },
 ];

@@ -13,10 +13,17 @@ import {
   setDocument,
   type TransactionScope,
 } from '../core/transaction';
+import { createKeyedQueue } from './keyedQueue';
 import { requireMfaAccount, type MfaAccount } from './mfaCredential';
 import { decryptSecret } from './secretEncryption';
 import { prepareSecurityMail, type SendSecurityMail } from './securityMail';
 import { evaluateTotpCode } from './totp';
+
+/**
+ * Concurrent transactions on one credential abort each other and retry for
+ * seconds. This queue only avoids that delay: the transaction keeps the count.
+ */
+const enqueueAttempt = createKeyedQueue();
 
 /** One try of a code, by a user who is not locked out for `purpose`. */
 export interface MfaAttempt extends MfaAccount {
@@ -34,7 +41,7 @@ export async function runMfaAttempt<Result>(
   { userId, purpose }: { userId: string; purpose: MfaPurpose },
   operation: (attempt: MfaAttempt) => Promise<Result | RefusalError>,
 ): Promise<Result> {
-  const outcome = await runTransaction(dependencies, async scope => {
+  async function runOperation(scope: TransactionScope) {
     const { user, credential } = await requireMfaAccount(scope, userId);
     const retryAt = findLockoutEnd(credential.attempts[purpose], scope.now);
     if (retryAt !== undefined) {
@@ -42,7 +49,11 @@ export async function runMfaAttempt<Result>(
     }
     const sendSecurityMail = await prepareSecurityMail(scope, user);
     return operation({ scope, purpose, user, credential, sendSecurityMail });
-  });
+  }
+
+  const outcome = await enqueueAttempt(userId, () =>
+    runTransaction(dependencies, runOperation),
+  );
   if (outcome instanceof RefusalError) {
     throw outcome;
   }

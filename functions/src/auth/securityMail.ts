@@ -1,9 +1,9 @@
 import type { User } from '../../../domain/auth/types';
 import type { Language } from '../../../domain/reference/types';
 import type { EpochMs } from '../../../domain/time/duration';
-import { readDocument } from '../core/firestore';
 import type { TransactionScope } from '../core/transaction';
 import { enqueueMail } from '../mail/enqueueMail';
+import { readMailLanguage } from '../mail/readMailLanguage';
 import { SECURITY_MAIL_LABELS, SECURITY_MAIL_TEXT } from './securityMailText';
 
 interface SecurityEvent {
@@ -41,8 +41,7 @@ export async function prepareSecurityMail(
   scope: TransactionScope,
   user: Pick<User, 'id' | 'email'>,
 ): Promise<SendSecurityMail> {
-  const preferences = await readDocument(scope, 'preferences', user.id);
-  const language = preferences?.language ?? 'ko';
+  const language = await readMailLanguage(scope, user.id);
   return event =>
     enqueueMail(scope, {
       to: user.email,
