@@ -1,6 +1,8 @@
 import type { QueryFilter, QuerySpec } from '../core/query';
 import { DAY_MS } from '../time/duration';
 import { getKstDayStart, type CalendarDate } from '../time/kst';
+import { QUEUE_DEFINITIONS } from './matching/queues';
+import type { PriceLevel, QueueName } from './types';
 
 /** Newest first. The open-order limit bounds the result. */
 export function queryOpenOrders(userId: string): QuerySpec<'orders'> {
@@ -83,5 +85,41 @@ export function queryLatestTradingDay(
     filters: [['userId', '==', userId]],
     orderBy: [['date', 'desc']],
     limit: 1,
+  };
+}
+
+/** Starting at `head` skips the index entries of recently removed orders. */
+export function queryQueuedOrders(
+  marketId: string,
+  queueName: QueueName,
+  head: string,
+): QuerySpec<'orders'> {
+  const { priorityField, side } = QUEUE_DEFINITIONS[queueName];
+  const filters: QueryFilter<'orders'>[] = [['marketId', '==', marketId]];
+  if (side) {
+    filters.push(['side', '==', side]);
+  }
+  filters.push([priorityField, '>=', head]);
+  return { collection: 'orders', filters, orderBy: [[priorityField, 'asc']] };
+}
+
+/** The levels that follow the given one, best first. */
+export function queryDeeperLevels(
+  {
+    marketId,
+    side,
+    priceKey,
+  }: Pick<PriceLevel, 'marketId' | 'side' | 'priceKey'>,
+  limit: number,
+): QuerySpec<'priceLevels'> {
+  return {
+    collection: 'priceLevels',
+    filters: [
+      ['marketId', '==', marketId],
+      ['side', '==', side],
+      ['priceKey', '>', priceKey],
+    ],
+    orderBy: [['priceKey', 'asc']],
+    limit,
   };
 }

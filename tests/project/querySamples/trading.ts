@@ -1,8 +1,11 @@
+import { QUEUE_NAMES } from '../../../domain/trading/matching/queues';
 import {
+  queryDeeperLevels,
   queryLatestTradingDay,
   queryOpenOrders,
   queryOrderFills,
   queryOrderHistory,
+  queryQueuedOrders,
   queryTradingDays,
 } from '../../../domain/trading/queries';
 
@@ -19,4 +22,10 @@ export default {
   queryOrderFills: [queryOrderFills('user1', 'order1')],
   queryTradingDays: [queryTradingDays('user1', '2027-01-01', '2027-01-31')],
   queryLatestTradingDay: [queryLatestTradingDay('user1')],
+  queryQueuedOrders: QUEUE_NAMES.map(name =>
+    queryQueuedOrders('btc_krw', name, '0'),
+  ),
+  queryDeeperLevels: [
+    queryDeeperLevels({ marketId: 'btc_krw', side: 'buy', priceKey: '0' }, 1),
+  ],
 };
