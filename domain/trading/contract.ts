@@ -1,4 +1,12 @@
-import { defineCollection, type AreaContract } from '../core/contractTypes';
+import {
+  defineCallable,
+  defineCollection,
+  type AreaContract,
+} from '../core/contractTypes';
+import {
+  orderCommandsRequestSchema,
+  type OrderCommandsResponse,
+} from './commands';
 import {
   REJECT_REASONS,
   type Fill,
@@ -22,7 +30,14 @@ export const tradingContract = {
     matchingStates: defineCollection<MatchingState>('server'),
     traderStates: defineCollection<TraderState>('server'),
   },
-  callables: {},
+  callables: {
+    // A frozen account can cancel. A call that places or amends an order
+    // needs `verified` access, which the handler checks.
+    executeOrderCommands: defineCallable(
+      'session',
+      orderCommandsRequestSchema,
+    ).returns<OrderCommandsResponse>(),
+  },
   errorCodes: [
     ...REJECT_REASONS,
     'order_not_open',

@@ -123,3 +123,7 @@ export function queryDeeperLevels(
     limit,
   };
 }
+
+export function queryMatchingStates(): QuerySpec<'matchingStates'> {
+  return { collection: 'matchingStates' };
+}

@@ -96,7 +96,7 @@ export class MatchingBatch {
     return this.orderChanges.size >= MAX_CHANGED_ORDERS;
   }
 
-  getChanges(): Omit<MatchingResult, 'outcomes'> {
+  getChanges(): Omit<MatchingResult, 'results'> {
     const queueHeads = Object.fromEntries(
       QUEUE_NAMES.map(name => [name, this.queues[name].getHead()]),
     );

@@ -1,12 +1,12 @@
+import type { CommandResult } from '../commands';
 import { getAmendedTerms } from '../order/orderLifecycle';
 import type { MatchingState, Order } from '../types';
 import { activateStopOrders } from './activateStopOrders';
 import { executeCancel } from './executeOrder';
 import { MatchingBatch } from './MatchingBatch';
-import { createCommandOrder, placeOrder } from './placeOrder';
+import { placeOrder } from './placeOrder';
 import type {
   CancelCommand,
-  CommandOutcome,
   MarketSnapshot,
   MatchingResult,
   PlacementCommand,
@@ -31,7 +31,7 @@ function findOwnOrder(
 function runCancel(
   batch: MatchingBatch,
   command: CancelCommand,
-): CommandOutcome {
+): CommandResult {
   const order = findOwnOrder(batch, command);
   if (!order) {
     return { errorCode: 'not_found' };
@@ -39,22 +39,21 @@ function runCancel(
   if (order.isOpen) {
     executeCancel(batch, order, 'user');
   }
-  return { orderId: order.id };
+  return { order };
 }
 
 function runPlacement(
   batch: MatchingBatch,
   command: PlacementCommand,
-): CommandOutcome {
+): CommandResult {
   const firstOrder = batch.findOrder(command.newOrderId);
   if (firstOrder) {
     return firstOrder.requestHash === command.requestHash
-      ? { orderId: firstOrder.id }
+      ? { order: firstOrder }
       : { errorCode: 'idempotency_key_reused' };
   }
   if (command.type === 'place') {
-    placeOrder(batch, createCommandOrder(batch, command, command));
-    return { orderId: command.newOrderId };
+    return { order: placeOrder(batch, command, command) };
   }
 
   const original = findOwnOrder(batch, command);
@@ -62,8 +61,7 @@ function runPlacement(
     return { errorCode: original ? 'order_not_open' : 'not_found' };
   }
   const terms = getAmendedTerms(original, command);
-  placeOrder(batch, createCommandOrder(batch, command, terms), original);
-  return { orderId: command.newOrderId };
+  return { order: placeOrder(batch, command, terms, original) };
 }
 
 /**
@@ -77,18 +75,18 @@ export function matchCommands(
   commands: readonly UserCommand[],
 ): MatchingResult {
   const batch = new MatchingBatch(snapshot);
-  const outcomes: CommandOutcome[] = [];
+  const results: CommandResult[] = [];
   activateStopOrders(batch);
   for (const command of commands) {
     if (batch.isFull()) {
       break;
     }
-    outcomes.push(
+    results.push(
       command.type === 'cancel'
         ? runCancel(batch, command)
         : runPlacement(batch, command),
     );
     activateStopOrders(batch);
   }
-  return { outcomes, ...batch.getChanges() };
+  return { results, ...batch.getChanges() };
 }

@@ -8,7 +8,7 @@ import type { MatchingBatch } from './MatchingBatch';
 import type { MatchPlan } from './matchOrder';
 import type { PlacementCommand } from './types';
 
-export function createCommandOrder(
+function createCommandOrder(
   batch: MatchingBatch,
   command: PlacementCommand,
   terms: OrderTerms,
@@ -51,17 +51,20 @@ function planPlacement(
 /** A rejected order is stored, moves no funds, and leaves `replacedOrder` open. */
 export function placeOrder(
   batch: MatchingBatch,
-  order: Order,
+  command: PlacementCommand,
+  terms: OrderTerms,
   replacedOrder?: Order,
-): void {
+): Order {
+  const order = createCommandOrder(batch, command, terms);
   const plan = planPlacement(batch, order, replacedOrder);
   if (plan.rejectReason) {
     batch.saveOrder(rejectOrder(order, plan.rejectReason));
-    return;
+    return order;
   }
   if (replacedOrder) {
     executeCancel(batch, replacedOrder, 'amended');
   }
   batch.addEvent(createLockEvent('order_lock', order));
   executePlan(batch, plan);
+  return order;
 }

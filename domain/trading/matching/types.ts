@@ -4,7 +4,7 @@ import type { PublicTrade } from '../../marketData/types';
 import type { DecimalString } from '../../money/decimal';
 import type { FeePlan, Market } from '../../reference/types';
 import type { EpochMs } from '../../time/duration';
-import type { CommandErrorCode, ParsedOrderCommand } from '../commands';
+import type { CommandResult, ParsedOrderCommand } from '../commands';
 import type {
   Fill,
   MatchingState,
@@ -58,12 +58,12 @@ export interface OrderChange {
   after: Order;
 }
 
-export type CommandOutcome =
-  { orderId: string } | { errorCode: CommandErrorCode };
-
 export interface MatchingResult {
-  /** One for each command that ran. A full batch leaves the last ones unrun. */
-  outcomes: CommandOutcome[];
+  /**
+   * One for each command that ran: a full batch leaves the last ones unrun.
+   * Settlement replaces each order with its state at the end of the batch.
+   */
+  results: CommandResult[];
   events: TradingEvent[];
   orderChanges: OrderChange[];
   state: MatchingState;

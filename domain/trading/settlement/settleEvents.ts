@@ -1,13 +1,18 @@
 import type { Ledger } from '../../ledger/Ledger';
 import { sumAmounts } from '../../money/decimal';
 import { getBaseSymbol } from '../../reference/marketId';
+import type { CommandResult } from '../commands';
 import type { MatchingResult } from '../matching/types';
-import type { Fill, Order } from '../types';
+import type { Fill, Order, TraderState } from '../types';
 import { calculateRealisedPnl } from './fillAccounting';
+import { updateTraderStates } from './traderStates';
 
+/** The documents that a batch changes, apart from the ledger's, and its replies. */
 export interface Settlement {
   orders: Order[];
   fills: Fill[];
+  traderStates: TraderState[];
+  results: CommandResult[];
 }
 
 function addPnlToFill(fill: Fill, ledger: Ledger): Fill {
@@ -31,13 +36,23 @@ function addPnlToOrder(order: Order, fills: readonly Fill[]): Order {
   return { ...order, realisedPnlKrw };
 }
 
-/**
- * Posts the events to `ledger`, which must hold every balance that they
- * change. Returns the changed orders and the fills, with their realised P/L.
- */
+/** A later command of the batch may have changed the order again. */
+function refreshResult(
+  result: CommandResult,
+  changedOrders: readonly Order[],
+): CommandResult {
+  if ('errorCode' in result) {
+    return result;
+  }
+  const { order } = result;
+  return { order: changedOrders.find(({ id }) => id === order.id) ?? order };
+}
+
+/** Posts the events to `ledger`, which must hold every balance that they change. */
 export function settleEvents(
   ledger: Ledger,
-  { events, orderChanges }: MatchingResult,
+  storedTraderStates: readonly TraderState[],
+  { events, orderChanges, results }: MatchingResult,
 ): Settlement {
   const fills: Fill[] = [];
   for (const event of events) {
@@ -48,5 +63,10 @@ export function settleEvents(
     ledger.postEntry(event.entry);
   }
   const orders = orderChanges.map(({ after }) => addPnlToOrder(after, fills));
-  return { orders, fills };
+  return {
+    orders,
+    fills,
+    traderStates: updateTraderStates(storedTraderStates, orderChanges, fills),
+    results: results.map(result => refreshResult(result, orders)),
+  };
 }

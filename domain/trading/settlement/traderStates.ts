@@ -3,7 +3,7 @@ import type { OrderChange } from '../matching/types';
 import type { Fill, TraderState } from '../types';
 import { addFillToTradingDay } from './tradingDay';
 
-export function hasNewFills({ before, after }: OrderChange): boolean {
+function hasNewFills({ before, after }: OrderChange): boolean {
   return after.filledQty !== (before?.filledQty ?? '0');
 }
 

@@ -2,6 +2,7 @@ import { QUEUE_NAMES } from '../../../domain/trading/matching/queues';
 import {
   queryDeeperLevels,
   queryLatestTradingDay,
+  queryMatchingStates,
   queryOpenOrders,
   queryOrderFills,
   queryOrderHistory,
@@ -12,6 +13,7 @@ import {
 const dateRange = { fromDate: '2027-01-01', toDate: '2027-01-31' };
 
 export default {
+  queryMatchingStates: [queryMatchingStates()],
   queryOpenOrders: [queryOpenOrders('user1')],
   queryOrderHistory: [
     queryOrderHistory('user1'),
