@@ -1,5 +1,8 @@
 import type { CollectionName, DocumentOf } from '../contract';
 
+/** Firestore's limit for the values of an `in` filter. */
+export const MAX_IN_FILTER_VALUES = 30;
+
 type FieldName<Name extends CollectionName> = keyof DocumentOf<Name> & string;
 type FieldValue = string | number | boolean;
 

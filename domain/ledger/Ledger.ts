@@ -10,7 +10,7 @@ import type {
   Posting,
 } from './types';
 
-const SEQUENCES_PER_MS = 1000;
+export const SEQUENCES_PER_MS = 1000;
 
 export interface EntryRequest {
   /** Derived from the business event, so that it cannot be recorded twice. */

@@ -2,7 +2,7 @@ import { addAmounts, type DecimalString } from '../money/decimal';
 import type { Balance } from './types';
 
 /** Generated Auth uids are alphanumeric, so no user id has this prefix. */
-const EXCHANGE_ACCOUNT_PREFIX = 'exchange-';
+export const EXCHANGE_ACCOUNT_PREFIX = 'exchange-';
 
 /**
  * The counterpart of deposits and withdrawals. Its balance is the negative of

@@ -122,3 +122,12 @@ export async function* readPages<Name extends CollectionName>(
     startAfter = page.length === pageSize ? page.at(-1) : undefined;
   } while (startAfter);
 }
+
+export async function countQuery<Name extends CollectionName>(
+  { firestore, transaction }: ReadScope,
+  spec: QuerySpec<Name>,
+): Promise<number> {
+  const query = buildQuery(firestore, spec).count();
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.data().count;
+}
