@@ -74,6 +74,10 @@ export default defineConfig(
       'no-nested-ternary': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true },

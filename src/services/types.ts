@@ -1,7 +1,16 @@
+import type { AuthService } from '../../client/authService';
+import type { CallFunction } from '../../domain/contract';
 import type { Clock } from '../../domain/time/duration';
+import type { DatabaseService } from './databaseService';
 import type { DeviceServices } from './device/types';
 
+export interface BackendServices {
+  auth: AuthService;
+  database: DatabaseService;
+  callFunction: CallFunction;
+}
+
 /** Everything outside the app's own code. An entry point hands it in. */
-export interface AppServices extends DeviceServices {
+export interface AppServices extends BackendServices, DeviceServices {
   clock: Clock;
 }

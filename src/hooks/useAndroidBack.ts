@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `onBack` is set, the system back action calls it instead. */
+export function useAndroidBack(onBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onBack]);
+}

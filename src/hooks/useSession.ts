@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+import type { SessionState } from '../stores/sessionStore';
+import { useStores } from './useStores';
+
+export function useSession<Selection>(
+  selector: (session: SessionState) => Selection,
+): Selection {
+  return useStore(useStores().session, selector);
+}
+
+/** Undefined without a live MFA session. */
+export function useUserId(): string | undefined {
+  return useSession(session =>
+    session.status === 'signedIn' ? session.userId : undefined,
+  );
+}

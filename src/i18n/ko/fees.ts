@@ -1,0 +1,5 @@
+import type { fees as english } from '../en/fees';
+
+export const fees: typeof english = {
+  errors: {},
+};

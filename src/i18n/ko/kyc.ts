@@ -1,0 +1,5 @@
+import type { kyc as english } from '../en/kyc';
+
+export const kyc: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { markets as english } from '../en/markets';
+
+export const markets: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { priceAlerts as english } from '../en/priceAlerts';
+
+export const priceAlerts: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { support as english } from '../en/support';
+
+export const support: typeof english = {
+  errors: {},
+};

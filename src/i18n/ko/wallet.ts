@@ -1,0 +1,5 @@
+import type { wallet as english } from '../en/wallet';
+
+export const wallet: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,4 @@
+/** Mounted once inside the navigation container. */
+export function PushConnector() {
+  return null;
+}

@@ -1,0 +1,8 @@
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type NotificationRoutes = {
+  Inbox: undefined;
+  NotificationSettings: undefined;
+};
+
+export const notificationsScreens: ScreenMap<NotificationRoutes> = {};

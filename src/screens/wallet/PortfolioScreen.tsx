@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { TabHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+
+export function PortfolioScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Wallet')} />}>
+      {null}
+    </Screen>
+  );
+}
