@@ -3,6 +3,8 @@ import { HEARTBEAT_DOCUMENT_ID } from '../../../domain/core/contract';
 import { INITIAL_ASSETS } from '../../../domain/reference/initialAssets';
 import { INITIAL_FEE_PLANS } from '../../../domain/reference/initialFeePlans';
 import { INITIAL_MARKETS } from '../../../domain/reference/initialMarkets';
+import { INITIAL_HOLIDAYS } from '../../../domain/support/initialHolidays';
+import { SUPPORT_DOCUMENT_ID } from '../../../domain/support/types';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readDocuments } from '../core/firestore';
 
@@ -30,8 +32,19 @@ export async function installReferenceData(
     createMissingDocuments(firestore, 'assets', INITIAL_ASSETS),
     createMissingDocuments(firestore, 'markets', INITIAL_MARKETS),
     createMissingDocuments(firestore, 'feePlans', INITIAL_FEE_PLANS),
+    createMissingDocuments(firestore, 'holidays', [INITIAL_HOLIDAYS]),
     createMissingDocuments(firestore, 'heartbeat', [
       { id: HEARTBEAT_DOCUMENT_ID },
     ]),
+  ]);
+}
+
+/** Publishes the support address, unless staff have set contact details. */
+export function installSupportContacts(
+  firestore: Firestore,
+  email: string,
+): Promise<void> {
+  return createMissingDocuments(firestore, 'supportContacts', [
+    { id: SUPPORT_DOCUMENT_ID, email },
   ]);
 }
