@@ -1,7 +1,81 @@
+import { createSeason } from '../../domain/league/seasons';
+import type { LeagueSeason } from '../../domain/league/types';
+import { queryUserBalances } from '../../domain/ledger/queries';
+import { queryTickers } from '../../domain/marketData/queries';
+import { Decimal } from '../../domain/money/decimal';
+import {
+  getLastPrices,
+  valuePortfolio,
+} from '../../domain/portfolio/valuation';
+import { addCalendarDays, toKstDate } from '../../domain/time/kst';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
+import { readQuery } from '../../functions/src/core/firestore';
+import {
+  runTransaction,
+  setDocument,
+} from '../../functions/src/core/transaction';
+import { getAliasId } from '../../functions/src/league/aliasId';
+import { refreshLeague } from '../../functions/src/league/refreshLeague';
+import { TEST_LOGINS } from '../accounts/testLogins';
+import { createLeagueEntry } from './createLeagueEntry';
+import { createSampleEntrants, type Entrant } from './createSampleEntrants';
 
+/** Stores an entry whose start value gives the entrant's return today. */
+async function addEntry(
+  dependencies: ServerDependencies,
+  season: LeagueSeason,
+  { userId, alias, returnPct, depositKrw = '0' }: Entrant,
+): Promise<void> {
+  const { totalValueKrw } = valuePortfolio(
+    await readQuery(dependencies, queryUserBalances(userId)),
+    getLastPrices(await readQuery(dependencies, queryTickers())),
+  );
+  const growthFactor = Decimal.div(returnPct, 100).plus(1);
+  const entry = createLeagueEntry({
+    seasonId: season.id,
+    userId,
+    displayAlias: alias,
+    joinedAt: season.startsAt,
+    joinValueKrw: Decimal.sub(totalValueKrw, depositKrw)
+      .div(growthFactor)
+      .toFixed(0),
+  });
+  await runTransaction(dependencies, scope => {
+    setDocument(scope, 'leagueAliases', { id: getAliasId(season.id, alias) });
+    setDocument(scope, 'leagueEntries', entry);
+  });
+}
+
+/**
+ * Adds an ended, an active and an upcoming season with ranked sample entrants.
+ * `memberId` has entered the first two; the other test logins can still join.
+ */
 export async function seedLeague(
   dependencies: ServerDependencies,
+  memberId: string = TEST_LOGINS.secondTrader.id,
 ): Promise<void> {
-  void dependencies;
+  const now = dependencies.clock.now();
+  const getDates = (firstDayOffset: number, lastDayOffset: number) => ({
+    firstDate: addCalendarDays(toKstDate(now), firstDayOffset),
+    lastDate: addCalendarDays(toKstDate(now), lastDayOffset),
+  });
+  const endedSeason = createSeason(1, getDates(-60, -8), now);
+  const activeSeason = createSeason(2, getDates(-7, 82), now);
+  const upcomingSeason = createSeason(3, getDates(83, 172), now);
+
+  const entrants = [
+    ...(await createSampleEntrants(dependencies)),
+    { userId: memberId, alias: 'test_trader', returnPct: '8.42' },
+  ];
+  await Promise.all(
+    [endedSeason, activeSeason].flatMap(season =>
+      entrants.map(entrant => addEntry(dependencies, season, entrant)),
+    ),
+  );
+  await runTransaction(dependencies, scope => {
+    for (const season of [endedSeason, activeSeason, upcomingSeason]) {
+      setDocument(scope, 'leagueSeasons', season);
+    }
+  });
+  await refreshLeague(dependencies);
 }
