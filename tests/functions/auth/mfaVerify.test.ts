@@ -1,3 +1,6 @@
+import { signInWithPassword } from '../../../dev/accounts/identityToolkit';
+import { DEV_PROJECT_ID } from '../../../dev/environment/ports';
+import { createCallFunction } from '../../../dev/server/createCallFunction';
 import type { CallFunction } from '../../../domain/contract';
 import { toRefusalError } from '../../../domain/core/RefusalError';
 import { generateTotpCode } from '../../../functions/src/auth/totp';
@@ -32,6 +35,16 @@ const sendCorrectCode = () =>
 
 const sendWrongCodes = (count: number) =>
   collectRefusals(count, () => verifyCode(passwordClient, WRONG_CODE));
+
+/** Loads the server again, so that the two share no in-process queue. */
+async function startSecondInstance() {
+  jest.resetModules();
+  const { initializeApp } = await import('firebase-admin/app');
+  initializeApp({ projectId: DEV_PROJECT_ID });
+  const { startFunctionsHost } =
+    await import('../../../dev/server/startFunctionsHost');
+  return startFunctionsHost(exchange.dependencies);
+}
 
 it('opens a session for a correct code', async () => {
   const call = await signIn(exchange, user);
@@ -130,6 +143,19 @@ it('gives 20 concurrent wrong codes 5 tries', async () => {
   expect(errorCodes.filter(code => code === 'mfa_code_wrong')).toHaveLength(4);
   expect(errorCodes.filter(code => code === 'mfa_locked')).toHaveLength(16);
   expect(await exchange.readDocuments('signInEvents')).toHaveLength(5);
+});
+
+it('counts concurrent wrong codes on two server instances', async () => {
+  const secondHost = await startSecondInstance();
+  const idToken = await signInWithPassword(user.email, user.password);
+  const clients = [passwordClient, createCallFunction(secondHost.url, idToken)];
+
+  await Promise.allSettled(clients.map(call => verifyCode(call, WRONG_CODE)));
+  await secondHost.stop();
+
+  expect(await sendWrongCodes(1)).toMatchObject([
+    { details: { remainingAttemptCount: 2 } },
+  ]);
 });
 
 it('records a lockout for monitoring', async () => {

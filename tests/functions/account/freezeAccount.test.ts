@@ -1,0 +1,42 @@
+import {
+  startHostedExchange,
+  type HostedExchange,
+} from '../../support/startHostedExchange';
+import type { TestUser } from '../../support/TestExchange';
+import { readMailSubjects, signIn } from '../auth/authFixtures';
+
+let exchange: HostedExchange;
+let user: TestUser;
+
+beforeEach(async () => {
+  exchange = await startHostedExchange();
+  user = await exchange.createUser();
+  await exchange.openSession(user);
+  await user.call('freezeAccount', {});
+});
+
+afterEach(() => exchange.stop());
+
+it('blocks security changes', async () => {
+  await expect(
+    user.call('startMfaReplacement', { mfaCode: '123456' }),
+  ).rejects.toMatchObject({ code: 'account_frozen' });
+});
+
+it('signs other devices out', async () => {
+  expect(await exchange.readDocuments('sessions')).toMatchObject([
+    { id: user.sessionId },
+  ]);
+});
+
+it('still lets the user sign in', async () => {
+  const call = await signIn(exchange, user);
+
+  await expect(call('extendSession', {})).resolves.toHaveProperty('expiresAt');
+});
+
+it('sends one e-mail when it is repeated', async () => {
+  await user.call('freezeAccount', {});
+
+  expect(await readMailSubjects(exchange)).toEqual(['[나루] 계정 잠금 안내']);
+});
