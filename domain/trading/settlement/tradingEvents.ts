@@ -6,7 +6,7 @@ import { KRW } from '../../reference/types';
 import type { TradingEvent } from '../matching/types';
 import type { AppliedFill } from '../order/applyFill';
 import { getLockedSymbol } from '../order/orderAmounts';
-import type { Fill, Order } from '../types';
+import type { Fill, Order, Side } from '../types';
 import { getCoinChange, getKrwChange } from './fillAccounting';
 
 /** Locks or releases the whole of the order's `lockedAmount`. */
@@ -49,13 +49,18 @@ function getFeeAccountChange(
   };
 }
 
+export function getFillId(tradeEntryId: string, side: Side): string {
+  return `${tradeEntryId}_${side}`;
+}
+
 function createFill(
+  tradeEntryId: string,
   { order, unlockedAmount, ...amounts }: AppliedFill,
   { sequence, ts }: PublicTrade,
 ): Fill {
   return {
     ...amounts,
-    id: `${order.id}_${sequence}`,
+    id: getFillId(tradeEntryId, order.side),
     orderId: order.id,
     userId: order.userId,
     marketId: order.marketId,
@@ -72,12 +77,13 @@ export function createTradeEvent(
 ): TradingEvent {
   const [buy, sell] =
     trade.takerSide === 'buy' ? [takerFill, makerFill] : [makerFill, takerFill];
+  const entryId = `${takerFill.order.id}_trade_${trade.sequence}`;
   return {
     type: 'trade',
     trade,
-    fills: [createFill(makerFill, trade), createFill(takerFill, trade)],
+    fills: [makerFill, takerFill].map(fill => createFill(entryId, fill, trade)),
     entry: {
-      id: `${takerFill.order.id}_trade_${trade.sequence}`,
+      id: entryId,
       cause: {
         type: 'trade',
         marketId: buy.order.marketId,
