@@ -4,9 +4,6 @@ import type { ReviewState } from './types';
 
 const RECENT_SEASON_COUNT = 12;
 
-/** The most values that Firestore accepts in an `in` filter. */
-export const MAX_USER_IDS_PER_QUERY = 30;
-
 export function queryRecentSeasons(): QuerySpec<'leagueSeasons'> {
   return {
     collection: 'leagueSeasons',
@@ -61,12 +58,6 @@ export function queryFlaggedEntries(
     filters: [['reviewState', '==', reviewState]],
     orderBy: [['joinedAt', 'desc']],
   };
-}
-
-export function queryEntrantBalances(
-  userIds: readonly string[],
-): QuerySpec<'balances'> {
-  return { collection: 'balances', filters: [['userId', 'in', userIds]] };
 }
 
 /** Completed transfers, oldest first: no other has `completedAt`. */

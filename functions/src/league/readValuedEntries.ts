@@ -1,6 +1,5 @@
+import { MAX_IN_FILTER_VALUES } from '../../../domain/core/query';
 import {
-  MAX_USER_IDS_PER_QUERY,
-  queryEntrantBalances,
   queryEntrantTransfers,
   querySeasonEntries,
 } from '../../../domain/league/queries';
@@ -9,6 +8,7 @@ import {
   getTransferCutoff,
   valueEntry,
 } from '../../../domain/league/valueEntry';
+import { queryBalancesOfUsers } from '../../../domain/ledger/queries';
 import { queryTickers } from '../../../domain/marketData/queries';
 import { getLastPrices } from '../../../domain/portfolio/valuation';
 import type { ServerDependencies } from '../core/dependencies';
@@ -28,7 +28,7 @@ function readAccounts(
   return firestore.runTransaction(
     transaction =>
       Promise.all([
-        readQuery({ firestore, transaction }, queryEntrantBalances(userIds)),
+        readQuery({ firestore, transaction }, queryBalancesOfUsers(userIds)),
         readQuery(
           { firestore, transaction },
           queryEntrantTransfers(userIds, getTransferCutoff(firstJoinedAt)),
@@ -67,7 +67,7 @@ export async function readValuedEntries(
   for await (const page of readPages(
     dependencies,
     querySeasonEntries(season.id),
-    MAX_USER_IDS_PER_QUERY,
+    MAX_IN_FILTER_VALUES,
   )) {
     entries.push(...(season.state === 'ended' ? page : await valuePage(page)));
   }
