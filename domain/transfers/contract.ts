@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { mfaCodeSchema } from '../auth/schemas';
 import {
   defineCallable,
   defineCollection,
@@ -10,6 +11,7 @@ import {
   documentIdSchema,
   idempotencyKeySchema,
 } from '../core/schemas';
+import { custodyContract } from './custodyContract';
 import {
   addressLabelSchema,
   destinationInputSchema,
@@ -27,10 +29,12 @@ const assetRequestSchema = z.strictObject({ symbol: assetSymbolSchema });
 
 export const transfersContract = {
   collections: {
+    ...custodyContract.collections,
     transfers: defineCollection<Transfer>('owner'),
     addressBook: defineCollection<AddressBookEntry>('owner'),
   },
   callables: {
+    ...custodyContract.callables,
     /** Assigns an address or code on the first call, and repeats it after. */
     getDepositInstructions: defineCallable(
       'verified',
@@ -51,7 +55,7 @@ export const transfersContract = {
         /** The fee that the user agreed to. */
         quotedFee: decimalStringSchema,
         idempotencyKey: idempotencyKeySchema,
-        mfaCode: z.string().length(6),
+        mfaCode: mfaCodeSchema,
       }),
     ).returns<Transfer>(),
     cancelWithdrawal: defineCallable(
@@ -87,5 +91,5 @@ export const transfersContract = {
     'address_already_saved',
     'address_book_full',
   ],
-  staffErrorCodes: [],
+  staffErrorCodes: custodyContract.staffErrorCodes,
 } as const satisfies AreaContract;

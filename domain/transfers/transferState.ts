@@ -1,3 +1,5 @@
+import type { DecimalString } from '../money/decimal';
+import { calculateValueKrw } from '../portfolio/valuation';
 import type { EpochMs } from '../time/duration';
 import type { Transfer, TransferState } from './types';
 
@@ -27,6 +29,18 @@ export function enterTransferState(
     ...transfer,
     state,
     stateTimes: { ...transfer.stateTimes, [state]: now },
-    completedAt: state === 'completed' ? now : undefined,
+  };
+}
+
+export function completeTransfer(
+  transfer: Transfer,
+  lastPrice: DecimalString | undefined,
+  now: EpochMs,
+): Transfer {
+  return {
+    ...enterTransferState(transfer, 'completed', now),
+    completedAt: now,
+    valueKrw: lastPrice && calculateValueKrw(transfer.amount, lastPrice),
+    rejectReason: undefined,
   };
 }

@@ -1,7 +1,7 @@
-import { Decimal, type DecimalString } from '../money/decimal';
+import { Decimal, sumAmounts, type DecimalString } from '../money/decimal';
 import { KRW } from '../reference/types';
 import { DAY_MS, HOUR_MS, type EpochMs } from '../time/duration';
-import type { ReviewReason } from './types';
+import type { ReviewReason, Transfer } from './types';
 
 /** Applies to one withdrawal and to the rolling total. Equal is not above. */
 export const REVIEW_THRESHOLD_KRW = '10000000';
@@ -50,4 +50,23 @@ export function calculateReviewAllowance(
     0,
     Decimal.sub(REVIEW_THRESHOLD_KRW, rollingTotalKrw),
   ).toFixed();
+}
+
+/** Rounds up, so a value is above the threshold only if its exact value is. */
+export function calculateRequestValue(
+  amount: DecimalString,
+  lastPrice: DecimalString | undefined,
+): DecimalString | undefined {
+  return lastPrice && Decimal.mul(amount, lastPrice).ceil().toFixed();
+}
+
+/** Refunded withdrawals do not count. */
+export function calculateRollingTotal(
+  withdrawals: readonly Pick<Transfer, 'state' | 'requestValueKrw'>[],
+): DecimalString {
+  return sumAmounts(
+    withdrawals
+      .filter(({ state }) => state !== 'cancelled' && state !== 'rejected')
+      .map(({ requestValueKrw }) => requestValueKrw ?? '0'),
+  );
 }

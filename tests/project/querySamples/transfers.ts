@@ -1,7 +1,18 @@
 import {
   queryAddressBook,
+  queryAvailableAddresses,
+  queryCompletedWithdrawalTo,
+  queryDepositRoute,
+  queryExchangeBalances,
+  queryPayouts,
+  queryPendingProposals,
   queryPendingTransfers,
+  queryQueuedPayouts,
+  queryUnmatchedDeposits,
+  queryUserByEmail,
   queryUserTransfers,
+  queryWithdrawalReviews,
+  queryWithdrawalsAfter,
 } from '../../../domain/transfers/queries';
 
 export default {
@@ -13,4 +24,22 @@ export default {
   ],
   queryPendingTransfers: [queryPendingTransfers('user1')],
   queryAddressBook: [queryAddressBook('user1')],
+  queryWithdrawalsAfter: [queryWithdrawalsAfter('user1', 0)],
+  queryCompletedWithdrawalTo: [queryCompletedWithdrawalTo('user1', 'key1')],
+  queryWithdrawalReviews: [queryWithdrawalReviews()],
+  queryPayouts: [
+    queryPayouts('open'),
+    queryPayouts('finished'),
+    queryPayouts('returns'),
+  ],
+  queryQueuedPayouts: [queryQueuedPayouts(['BTC', 'ETH'])],
+  queryUnmatchedDeposits: [queryUnmatchedDeposits()],
+  queryPendingProposals: [queryPendingProposals()],
+  queryDepositRoute: [
+    queryDepositRoute({ network: 'bitcoin', address: 'address1' }),
+    queryDepositRoute({ network: 'xrpl', address: 'address1', memo: '1' }),
+  ],
+  queryAvailableAddresses: [queryAvailableAddresses('bitcoin')],
+  queryExchangeBalances: [queryExchangeBalances()],
+  queryUserByEmail: [queryUserByEmail('user1@example.com')],
 };

@@ -1,0 +1,72 @@
+import Papa from 'papaparse';
+import type { AddressErrorCode } from '../addresses/types';
+import type { Network } from '../reference/types';
+import { validatePoolAddress } from './addressPool';
+
+/** Longer than any word of a heading, and shorter than any address. */
+const ADDRESS_LIKE_TEXT = /[A-Za-z0-9]{20}/;
+
+export interface AddressListError {
+  lineNumber: number;
+  text: string;
+  code: AddressErrorCode | 'several_addresses_on_line';
+}
+
+export interface AddressList {
+  /** Canonical and distinct, in file order. */
+  addresses: string[];
+  duplicateCount: number;
+  errors: AddressListError[];
+}
+
+function parseLine(
+  network: Network,
+  cells: string[],
+): { address: string } | Omit<AddressListError, 'lineNumber'> {
+  const [text = '', ...otherAddresses] = cells.filter(
+    cell => validatePoolAddress(network, cell).isValid,
+  );
+  if (otherAddresses.length > 0) {
+    return { text: cells.join(' '), code: 'several_addresses_on_line' };
+  }
+  const candidate =
+    text ||
+    (cells.find(cell => ADDRESS_LIKE_TEXT.test(cell)) ?? cells.join(','));
+  const result = validatePoolAddress(network, candidate);
+  return result.isValid
+    ? { address: result.address }
+    : { text: candidate, code: result.code };
+}
+
+/**
+ * Reads one address a line. Empty lines, other columns, and headings above
+ * the first address are skipped; any other line without an address is an error.
+ */
+export function parseAddressList(network: Network, text: string): AddressList {
+  const addresses: string[] = [];
+  const errors: AddressListError[] = [];
+
+  // Each line is parsed alone, so a title cannot hide the table's delimiter.
+  text.split(/\r\n|\r|\n/).forEach((line, index) => {
+    const [row = []] = Papa.parse<string[]>(line.trim()).data;
+    const cells = row.map(cell => cell.trim()).filter(cell => cell !== '');
+    const isHeading =
+      addresses.length + errors.length === 0 && !ADDRESS_LIKE_TEXT.test(line);
+    if (cells.length === 0 || isHeading) {
+      return;
+    }
+    const result = parseLine(network, cells);
+    if ('address' in result) {
+      addresses.push(result.address);
+    } else {
+      errors.push({ lineNumber: index + 1, ...result });
+    }
+  });
+
+  const distinctAddresses = [...new Set(addresses)];
+  return {
+    addresses: distinctAddresses,
+    duplicateCount: addresses.length - distinctAddresses.length,
+    errors,
+  };
+}

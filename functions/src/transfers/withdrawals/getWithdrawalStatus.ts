@@ -1,0 +1,21 @@
+import { calculateMaxWithdrawal } from '../../../../domain/transfers/withdrawalAmount';
+import { calculateReviewAllowance } from '../../../../domain/transfers/withdrawalReview';
+import type { CallHandler } from '../../core/serverArea';
+import { readWithdrawalLimits } from './withdrawalLimits';
+
+export const getWithdrawalStatus: CallHandler<'getWithdrawalStatus'> = async (
+  { symbol },
+  context,
+) => {
+  const { user } = context.caller;
+  const limits = await readWithdrawalLimits(context, user, symbol);
+  const { actionMfaLockedUntil = 0 } = user;
+  return {
+    maxAmount: calculateMaxWithdrawal(limits.asset, limits.available),
+    reviewAllowanceKrw: calculateReviewAllowance(limits.rollingTotalKrw),
+    isPaused: limits.isPaused,
+    hold: limits.hold,
+    mfaLockedUntil:
+      actionMfaLockedUntil > limits.now ? actionMfaLockedUntil : undefined,
+  };
+};

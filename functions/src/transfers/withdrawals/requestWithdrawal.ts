@@ -1,0 +1,103 @@
+import type { ParsedRequestOf } from '../../../../domain/contract';
+import { findAccessRefusal } from '../../../../domain/core/access';
+import { RefusalError } from '../../../../domain/core/RefusalError';
+import { createWithdrawalLockEntry } from '../../../../domain/transfers/transferEntries';
+import type { Transfer } from '../../../../domain/transfers/types';
+import { verifyActionCode } from '../../auth/verifyActionCode';
+import type { SessionCaller } from '../../core/authorizeCaller';
+import {
+  readDocument,
+  requireDocument,
+  type ReadScope,
+} from '../../core/firestore';
+import {
+  assertSameRequest,
+  deriveDocumentId,
+  hashRequest,
+} from '../../core/idempotency';
+import type { CallHandler } from '../../core/serverArea';
+import { runTransaction, type TransactionScope } from '../../core/transaction';
+import { enqueueWithdrawalPayout } from '../payouts/payoutQueue';
+import { commitEntry, saveStateChange } from '../transferStore';
+import { assessWithdrawal } from './assessWithdrawal';
+
+type WithdrawalRequest = ParsedRequestOf<'requestWithdrawal'>;
+
+async function readRepeatedWithdrawal(
+  scope: ReadScope,
+  transferId: string,
+  request: WithdrawalRequest,
+): Promise<Transfer | undefined> {
+  const transfer = await readDocument(scope, 'transfers', transferId);
+  if (transfer) {
+    assertSameRequest(transfer, request);
+  }
+  return transfer;
+}
+
+async function createWithdrawal(
+  scope: TransactionScope,
+  { userId }: SessionCaller,
+  transferId: string,
+  request: WithdrawalRequest,
+): Promise<Transfer> {
+  const user = await requireDocument(scope, 'users', userId);
+  const accessRefusal = findAccessRefusal(user, 'verified');
+  if (accessRefusal) {
+    throw new RefusalError(accessRefusal);
+  }
+  const { quote, destinationFields } = await assessWithdrawal(
+    scope,
+    user,
+    request,
+  );
+
+  const state = quote.reviewReasons.length > 0 ? 'under_review' : 'requested';
+  const transfer: Transfer = {
+    id: transferId,
+    userId,
+    symbol: request.symbol,
+    direction: 'withdrawal',
+    amount: request.amount,
+    fee: quote.fee,
+    ...destinationFields,
+    state,
+    stateTimes: { requested: scope.now, [state]: scope.now },
+    createdAt: scope.now,
+    reviewReasons: quote.reviewReasons,
+    requestValueKrw: quote.valueKrw,
+    requestHash: hashRequest(request),
+  };
+  await commitEntry(scope, createWithdrawalLockEntry(transfer));
+  if (state === 'requested') {
+    enqueueWithdrawalPayout(scope, transfer, user);
+  }
+  return saveStateChange(scope, transfer);
+}
+
+export const requestWithdrawal: CallHandler<'requestWithdrawal'> = async (
+  request,
+  context,
+) => {
+  const { caller } = context;
+  const transferId = deriveDocumentId(
+    'withdrawal',
+    caller.userId,
+    request.idempotencyKey,
+  );
+  const repeated = await readRepeatedWithdrawal(context, transferId, request);
+  if (repeated) {
+    return repeated;
+  }
+
+  // The rules run twice: here, so that a refusal does not consume the MFA code,
+  // and in the transaction, where their result is binding.
+  await assessWithdrawal(context, caller.user, request);
+  await verifyActionCode(context, request.mfaCode);
+  return runTransaction(
+    context,
+    async scope =>
+      (await readRepeatedWithdrawal(scope, transferId, request)) ??
+      createWithdrawal(scope, caller, transferId, request),
+  );
+};
