@@ -10,6 +10,7 @@ import { mailContract } from './mail/contract';
 import { marketDataContract } from './marketData/contract';
 import { monitoringContract } from './monitoring/contract';
 import { notificationsContract } from './notifications/contract';
+import { photosContract } from './photos/contract';
 import { portfolioContract } from './portfolio/contract';
 import { priceAlertsContract } from './priceAlerts/contract';
 import { staffContract } from './staff/contract';
@@ -29,6 +30,7 @@ const areaContracts = [
   marketDataContract,
   monitoringContract,
   notificationsContract,
+  photosContract,
   portfolioContract,
   priceAlertsContract,
   staffContract,
@@ -49,6 +51,7 @@ export const collectionDefinitions = {
   ...marketDataContract.collections,
   ...monitoringContract.collections,
   ...notificationsContract.collections,
+  ...photosContract.collections,
   ...portfolioContract.collections,
   ...priceAlertsContract.collections,
   ...staffContract.collections,
@@ -69,6 +72,7 @@ export const callableDefinitions = {
   ...marketDataContract.callables,
   ...monitoringContract.callables,
   ...notificationsContract.callables,
+  ...photosContract.callables,
   ...portfolioContract.callables,
   ...priceAlertsContract.callables,
   ...staffContract.callables,

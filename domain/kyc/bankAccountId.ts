@@ -7,3 +7,13 @@ export function getBankAccountId({
 }: BankAccount): string {
   return `${bankCode}_${accountNumber}`;
 }
+
+export function isSameBankAccount(
+  account: BankAccount,
+  otherAccount: BankAccount | undefined,
+): boolean {
+  return (
+    account.bankCode === otherAccount?.bankCode &&
+    account.accountNumber === otherAccount.accountNumber
+  );
+}

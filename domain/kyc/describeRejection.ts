@@ -14,7 +14,7 @@ export const REJECT_REASON_LABELS: Record<KycRejectReason, string> = {
 export function describeRejection({
   rejectReason,
   rejectNote,
-}: Pick<KycSubmission, 'state' | 'rejectReason' | 'rejectNote'>) {
+}: Pick<KycSubmission, 'rejectReason' | 'rejectNote'>) {
   if (!rejectReason) {
     return undefined;
   }

@@ -16,7 +16,7 @@ export function queryKycQueue(state: ReviewState): QuerySpec<'kycSubmissions'> {
 
 export function queryLatestKycSubmissions(
   userId: string,
-  limit: number,
+  limit = 10,
 ): QuerySpec<'kycSubmissions'> {
   return {
     collection: 'kycSubmissions',

@@ -1,5 +1,5 @@
+import type { User } from '../auth/types';
 import type { BankAccount } from '../reference/banks';
-import type { WithCustomer } from '../staff/types';
 import type { EpochMs } from '../time/duration';
 import type { CalendarDate } from '../time/kst';
 
@@ -63,7 +63,8 @@ export interface BankAccountClaim {
 
 /** What staff need, besides the photos, to decide a submission. */
 export interface KycCase {
-  submission: WithCustomer<KycSubmission>;
+  submission: KycSubmission;
+  user: User;
   /** The same customer's other submissions, newest first. */
   otherSubmissions: KycSubmission[];
   /** The bank account is verified for another customer. */

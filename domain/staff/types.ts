@@ -1,4 +1,6 @@
-import type { User } from '../auth/types';
+import type { SignInEvent, User } from '../auth/types';
+import type { KycSubmission } from '../kyc/types';
+import type { Balance } from '../ledger/types';
 import type { EpochMs } from '../time/duration';
 
 export const AUDIT_CATEGORIES = [
@@ -44,3 +46,27 @@ export type CustomerSummary = Pick<User, 'id' | 'email' | 'legalName'>;
 
 /** `customer` is absent if the item has no user, or the account is closed. */
 export type WithCustomer<Item> = Item & { customer?: CustomerSummary };
+
+export const CUSTOMER_GROUPS = ['all', 'frozen', 'staff'] as const;
+
+export type CustomerGroup = (typeof CUSTOMER_GROUPS)[number];
+
+/**
+ * The Auth user compared with the account. Whoever has the password can change
+ * or delete the Auth user without MFA.
+ */
+export type SignInStatus =
+  | { state: 'intact' | 'disabled' | 'deleted' }
+  | { state: 'email_changed'; authEmail?: string };
+
+export interface CustomerProfile {
+  user: User;
+  signIn: SignInStatus;
+  balances: Balance[];
+  submissions: KycSubmission[];
+  signInEvents: SignInEvent[];
+}
+
+/** The lists in which work waits for staff. */
+export type QueueName =
+  'identity' | 'bankAccounts' | 'deletions' | 'enquiries' | 'leagueFlags';

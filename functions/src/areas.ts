@@ -9,6 +9,7 @@ import { mailArea } from './mail';
 import { marketDataArea } from './marketData';
 import { monitoringArea } from './monitoring';
 import { notificationsArea } from './notifications';
+import { photosArea } from './photos';
 import { portfolioArea } from './portfolio';
 import { priceAlertsArea } from './priceAlerts';
 import { staffArea } from './staff';
@@ -28,6 +29,7 @@ const areas = [
   marketDataArea,
   monitoringArea,
   notificationsArea,
+  photosArea,
   portfolioArea,
   priceAlertsArea,
   staffArea,

@@ -1,9 +1,25 @@
 import type { kycContract } from '../../../domain/kyc/contract';
 import type { ServerArea } from '../core/serverArea';
-import { createPhotoUpload } from '../photos/createPhotoUpload';
-import { deleteUnusedPhotos } from '../photos/deleteUnusedPhotos';
+import { cancelBankAccountChange } from './cancelBankAccountChange';
+import { decideBankAccountChange } from './decideBankAccountChange';
+import { decideKycSubmission } from './decideKycSubmission';
+import { getKycCase } from './getKycCase';
+import { getKycPhotoUrls } from './getKycPhotoUrls';
+import { listBankAccountChanges } from './listBankAccountChanges';
+import { listKycSubmissions } from './listKycSubmissions';
+import { requestBankAccountChange } from './requestBankAccountChange';
+import { submitKyc } from './submitKyc';
 
 export const kycArea: ServerArea<typeof kycContract> = {
-  createHandlers: () => ({ createPhotoUpload }),
-  schedules: { deleteUnusedPhotos },
+  createHandlers: () => ({
+    submitKyc,
+    requestBankAccountChange,
+    cancelBankAccountChange,
+    listKycSubmissions,
+    getKycCase,
+    getKycPhotoUrls,
+    decideKycSubmission,
+    listBankAccountChanges,
+    decideBankAccountChange,
+  }),
 };

@@ -2,7 +2,12 @@ import { RefusalError } from '../../../domain/core/RefusalError';
 import { MAX_PHOTO_SIZE_BYTES } from '../../../domain/photos/limits';
 import type { PhotoPurpose } from '../../../domain/photos/types';
 import type { ServerDependencies } from '../core/dependencies';
-import { getDocumentRef, readDocument } from '../core/firestore';
+import { readDocument } from '../core/firestore';
+import {
+  runTransaction,
+  setDocument,
+  type TransactionScope,
+} from '../core/transaction';
 import type { PhotoStorage } from './photoStorage';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -32,23 +37,31 @@ async function findFileRefusal(storage: PhotoStorage, photoRef: string) {
 }
 
 /**
- * Refuses unless `photoRef` is a JPEG that `userId` uploaded for `purpose`,
- * and exempts it from `deleteUnusedPhotos`. Call it before the transaction
- * that stores the reference.
+ * Refuses unless `photoRef` is a JPEG that `userId` uploaded for `purpose`.
+ * Returns the write that exempts the photo from `deleteUnusedPhotos`.
  */
-export async function acceptPhoto(
-  { firestore, photoStorage }: ServerDependencies,
+export async function preparePhotoAcceptance(
+  scope: TransactionScope,
   { userId, photoRef, purpose }: PhotoReference,
-): Promise<void> {
-  const photo = await readDocument({ firestore }, 'photos', photoRef);
+): Promise<() => void> {
+  const photo = await readDocument(scope, 'photos', photoRef);
   if (photo?.userId !== userId || photo.purpose !== purpose) {
     throw new RefusalError('photo_not_found', { purpose });
   }
-  const refusal = await findFileRefusal(photoStorage, photoRef);
+  const refusal = await findFileRefusal(scope.photoStorage, photoRef);
   if (refusal) {
     throw new RefusalError(refusal, { purpose });
   }
-  await getDocumentRef(firestore, 'photos', photoRef).update({
-    state: 'accepted',
+  return () => setDocument(scope, 'photos', { ...photo, state: 'accepted' });
+}
+
+/** `preparePhotoAcceptance` in a transaction of its own. */
+export function acceptPhoto(
+  dependencies: ServerDependencies,
+  reference: PhotoReference,
+): Promise<void> {
+  return runTransaction(dependencies, async scope => {
+    const markAccepted = await preparePhotoAcceptance(scope, reference);
+    markAccepted();
   });
 }
