@@ -97,8 +97,11 @@ export class MatchingBatch {
   }
 
   getChanges(): Omit<MatchingResult, 'results'> {
+    // Firestore would drop a map that holds only undefined values.
     const queueHeads = Object.fromEntries(
-      QUEUE_NAMES.map(name => [name, this.queues[name].getHead()]),
+      QUEUE_NAMES.map(name => [name, this.queues[name].getHead()]).filter(
+        ([, head]) => head !== undefined,
+      ),
     );
     return {
       events: this.events,
