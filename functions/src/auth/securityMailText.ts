@@ -121,19 +121,26 @@ export const SECURITY_MAIL_TEXT = {
       '새 입출금 계좌가 등록되었습니다. 24시간 동안 출금이 제한됩니다.',
     ],
   },
+  withdrawal_requested: {
+    en: [
+      'Withdrawal requested',
+      'A withdrawal was requested from your account.',
+    ],
+    ko: ['출금 신청 안내', '회원님의 계정에서 출금이 신청되었습니다.'],
+  },
   account_frozen: {
     en: [
       'Your account is frozen',
       'New orders and withdrawals are blocked and other devices were signed out. Contact support to unfreeze it.',
     ],
     ko: [
-      '계정 잠금 안내',
-      '신규 주문과 출금이 차단되고 다른 기기는 모두 로그아웃되었습니다. 잠금 해제는 고객센터로 문의해 주세요.',
+      '계정 동결 안내',
+      '신규 주문과 출금이 차단되고 다른 기기는 모두 로그아웃되었습니다. 동결 해제는 고객센터로 문의해 주세요.',
     ],
   },
   account_unfrozen: {
     en: ['Your account is unfrozen', 'Our support team unfroze your account.'],
-    ko: ['계정 잠금 해제 안내', '고객센터에서 계정 잠금을 해제했습니다.'],
+    ko: ['계정 동결 해제 안내', '고객센터에서 계정 동결을 해제했습니다.'],
   },
   account_recovered: {
     en: [
@@ -184,6 +191,6 @@ export const SECURITY_MAIL_LABELS = {
     time: '일시',
     device: '기기',
     warning:
-      '본인이 요청하지 않았다면 즉시 고객센터로 문의해 주세요. 앱의 보안 메뉴에서 계정을 잠글 수도 있습니다.',
+      '본인이 요청하지 않았다면 즉시 고객센터로 문의해 주세요. 앱의 보안 메뉴에서 계정을 동결할 수도 있습니다.',
   },
 } satisfies Record<Language, object>;

@@ -38,5 +38,5 @@ it('still lets the user sign in', async () => {
 it('sends one e-mail when it is repeated', async () => {
   await user.call('freezeAccount', {});
 
-  expect(await readMailSubjects(exchange)).toEqual(['[나루] 계정 잠금 안내']);
+  expect(await readMailSubjects(exchange)).toEqual(['[나루] 계정 동결 안내']);
 });
