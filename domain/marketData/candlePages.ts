@@ -38,25 +38,23 @@ export function appendMinuteCandle(
 }
 
 /**
- * Returns the candles of `pages`, oldest first, extended by a ticker's
- * `minuteCandle` unless a page already includes that minute.
+ * Returns the candles of `pages`, oldest first, extended by those of a
+ * ticker's `minuteCandles` that no page includes yet.
  */
 export function joinCandlePages(
   pages: readonly CandlePage[],
   interval: CandleInterval,
-  minuteCandle?: Candle,
+  ...minuteCandles: (Candle | undefined)[]
 ): Candle[] {
   const candles = [...pages]
     .sort((a, b) => a.startTime - b.startTime)
     .flatMap(page => page.candles);
-  if (
-    !minuteCandle ||
-    pages.some(page => page.lastMinuteTime >= minuteCandle.openTime)
-  ) {
-    return candles;
-  }
+  const lastMinuteTime = Math.max(...pages.map(page => page.lastMinuteTime));
+  const newMinutes = minuteCandles
+    .filter(candle => candle !== undefined)
+    .filter(candle => candle.openTime > lastMinuteTime);
   return [
     ...candles.slice(0, -1),
-    ...aggregateCandles([...candles.slice(-1), minuteCandle], interval),
+    ...aggregateCandles([...candles.slice(-1), ...newMinutes], interval),
   ];
 }

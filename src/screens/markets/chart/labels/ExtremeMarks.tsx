@@ -1,0 +1,61 @@
+import { formatPrice } from '../../../../../domain/format/amounts';
+import { EXTREME_FIELDS } from '../geometry/chartFrame';
+import { LABEL_HEIGHT } from '../geometry/paneLayout';
+import type { PlotCandle } from '../geometry/plotCandles';
+import type { LayerProps } from '../layerProps';
+import { ChartText } from './ChartText';
+import { LabelRow } from './LabelRow';
+
+/** Half the width of an arrow, which sits on the candle's centre line. */
+const ARROW_OFFSET = 4.5;
+
+interface ExtremeMarkProps extends LayerProps {
+  candle: PlotCandle;
+  field: 'high' | 'low' | 'close';
+  side: 'above' | 'below';
+}
+
+/** The text runs towards the middle of the plot, so that no edge cuts it. */
+function ExtremeMark({ model, frame, candle, field, side }: ExtremeMarkProps) {
+  const x = frame.toX(candle.index);
+  const offsetY = side === 'above' ? -LABEL_HEIGHT / 2 : LABEL_HEIGHT / 2;
+  const y = frame.priceScale.toY(candle[field]) + offsetY;
+  const arrow = side === 'above' ? '↓' : '↑';
+  const price = formatPrice(candle.source[field], model.market.tickSize);
+  return x < frame.plotWidth / 2 ? (
+    <LabelRow y={y} left={x - ARROW_OFFSET}>
+      <ChartText color="text">{`${arrow} ${price}`}</ChartText>
+    </LabelRow>
+  ) : (
+    <LabelRow y={y} left={0} width={x + ARROW_OFFSET} justifyContent="flex-end">
+      <ChartText color="text">{`${price} ${arrow}`}</ChartText>
+    </LabelRow>
+  );
+}
+
+/** Marks the visible high and low, unless the series is flat. */
+export function ExtremeMarks({ model, frame }: LayerProps) {
+  const { highestCandle, lowestCandle } = frame;
+  const { highField, lowField } = EXTREME_FIELDS[model.chartType];
+  if (highestCandle[highField] === lowestCandle[lowField]) {
+    return null;
+  }
+  return (
+    <>
+      <ExtremeMark
+        model={model}
+        frame={frame}
+        candle={highestCandle}
+        field={highField}
+        side="above"
+      />
+      <ExtremeMark
+        model={model}
+        frame={frame}
+        candle={lowestCandle}
+        field={lowField}
+        side="below"
+      />
+    </>
+  );
+}
