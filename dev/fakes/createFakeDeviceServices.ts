@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { CredentialStorage } from '../../src/services/credentialStorage';
 import type { DeviceServices } from '../../src/services/device/types';
 import { createFakeCamera } from './createFakeCamera';
 import { FakeAppState } from './FakeAppState';
@@ -20,10 +21,13 @@ export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;
 
 /** A phone for Jest and the browser preview. Each fake exposes its controls. */
 export function createFakeDeviceServices() {
+  const storage = new FakeStorage();
+  const keychain = new FakeKeychain();
   const connectivity = new FakeConnectivity();
 
   return {
-    storage: new FakeStorage(),
+    storage,
+    credentialStorage: new CredentialStorage(storage, keychain),
     clipboard: new FakeClipboard(),
     haptics: new FakeHaptics(),
     connectivity,
@@ -33,7 +37,7 @@ export function createFakeDeviceServices() {
     gallery: new FakeGallery(),
     photoConverter: new FakePhotoConverter(),
     fileUploader: new FakeFileUploader(connectivity.isOnline),
-    keychain: new FakeKeychain(),
+    keychain,
     localNotifications: new FakeLocalNotifications(),
     share: new FakeShare(),
     links: new FakeLinks(),

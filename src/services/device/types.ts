@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import type { Language } from '../../../domain/reference/types';
+import type { CredentialStorage } from '../credentialStorage';
 import type { DatePickerDialogProps } from './datePickerTypes';
 import type { KeychainService } from './keychainTypes';
 import type { LocalNotificationService } from './notificationTypes';
@@ -70,6 +71,7 @@ export interface LinkService {
 /** Everything that needs native code. */
 export interface DeviceServices {
   storage: KeyValueStorage;
+  credentialStorage: CredentialStorage;
   clipboard: ClipboardService;
   haptics: HapticsService;
   connectivity: ConnectivityService;
