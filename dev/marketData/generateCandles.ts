@@ -11,8 +11,9 @@ import {
 import type { MarketProfile } from './marketProfiles';
 
 export interface CandleSpan {
+  seed: string;
   market: Market;
-  profile: MarketProfile;
+  profile: Omit<MarketProfile, 'change24hPct'>;
   interval: CandleInterval;
   candleCount: number;
   /** When the last candle closes. */
@@ -41,7 +42,7 @@ function drawReturns(
 /** A random walk on the market's ticks; an equal span gives equal prices. */
 export function generateCandles(span: CandleSpan): Candle[] {
   const { market, profile, interval, candleCount, startPrice, endPrice } = span;
-  const random = createSeededRandom(`${market.id}_${interval}_${endPrice}`);
+  const random = createSeededRandom(`${span.seed}_${interval}_${endPrice}`);
   const durationMs = INTERVAL_DURATIONS_MS[interval];
   const dayCount = durationMs / DAY_MS;
   const volatility = profile.dailyVolatility * Math.sqrt(dayCount);

@@ -21,7 +21,7 @@ const WINDOW_MINUTE_COUNT = 24 * 60 - 1;
  * where a candle of `longerInterval` opens, so that none of those is partial.
  */
 function extendHistory(
-  source: Pick<CandleSpan, 'market' | 'profile'>,
+  source: Pick<CandleSpan, 'seed' | 'market' | 'profile'>,
   shorterCandles: Candle[],
   interval: CandleInterval,
   longerInterval: CandleInterval,
@@ -57,7 +57,7 @@ export function generateMarketHistory(
   if (!profile) {
     throw new Error(`MARKET_PROFILES has no entry: marketId=${market.id}`);
   }
-  const source = { market, profile };
+  const source = { seed: market.id, market, profile };
   const endPrice = Number(SAMPLE_PRICES[market.id]);
   const windowMinutes = generateCandles({
     ...source,

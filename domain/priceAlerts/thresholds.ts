@@ -1,12 +1,10 @@
 import { Decimal } from '../money/decimal';
-import type { PriceAlert, PriceAlertThresholds, PriceRange } from './types';
+import type { AlertCondition, PriceAlertThresholds, PriceRange } from './types';
 
 export const MAX_ALERT_PRICE_DECIMALS = 8;
 
 /** The smallest difference between two alert prices. */
 const ALERT_PRICE_STEP = Decimal.pow(10, -MAX_ALERT_PRICE_DECIMALS);
-
-type AlertCondition = Pick<PriceAlert, 'direction' | 'price'>;
 
 export function isPriceReached(
   { direction, price }: AlertCondition,

@@ -20,6 +20,8 @@ export interface PriceAlert {
   firedAt?: EpochMs;
 }
 
+export type AlertCondition = Pick<PriceAlert, 'direction' | 'price'>;
+
 /**
  * No active alert of the market `id` fires strictly between `below` and
  * `above`, so the order transaction reads this document and no alert.

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { ChartCanvas } from './canvas/ChartCanvas';
+import { ChartDrawing } from './ChartDrawing';
 import { formatChartSummary } from './chartFormat';
 import type { ChartModel } from './chartModel';
 import { CrosshairLayer } from './crosshair/CrosshairLayer';
@@ -10,10 +10,6 @@ import { createChartFrame } from './geometry/chartFrame';
 import { getEndPosition } from './geometry/viewport';
 import { useCrosshairGesture } from './gestures/useCrosshairGesture';
 import { useViewport } from './gestures/useViewport';
-import { ExtremeMarks } from './labels/ExtremeMarks';
-import { LevelLabels } from './labels/LevelLabels';
-import { PriceAxis } from './labels/PriceAxis';
-import { TimeAxis } from './labels/TimeAxis';
 import type { PriceLevel } from './priceLevels';
 import { ReturnToLiveButton } from './ReturnToLiveButton';
 import { useViewportBounds } from './useViewportBounds';
@@ -68,11 +64,7 @@ export function InteractiveChart({
           style={{ height: model.layout.height }}
         >
           <View style={styles.layers}>
-            <ChartCanvas {...layerProps} levels={levels} isStale={isStale} />
-            <TimeAxis {...layerProps} />
-            <PriceAxis {...layerProps} isStale={isStale} />
-            <ExtremeMarks {...layerProps} />
-            <LevelLabels {...layerProps} levels={levels} />
+            <ChartDrawing {...layerProps} levels={levels} isStale={isStale} />
             <CrosshairLayer
               {...layerProps}
               crosshairPoint={crosshairPoint}

@@ -14,7 +14,7 @@ import { VolumeSeries } from './VolumeSeries';
 
 const STALE_OPACITY = 0.45;
 
-interface ChartCanvasProps extends LayerProps {
+export interface ChartCanvasProps extends LayerProps {
   levels: readonly PriceLevel[];
   isStale: boolean;
 }

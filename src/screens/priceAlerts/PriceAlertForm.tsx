@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { formatSignedAmount } from '../../../domain/format/amounts';
+import { appendAmountKey } from '../../../domain/money/amountInput';
+import { Decimal } from '../../../domain/money/decimal';
+import { calculateOffsetPrice } from '../../../domain/priceAlerts/alertDraft';
+import type { Market } from '../../../domain/reference/types';
+import { Button } from '../../components/Button';
+import { ChoiceChip } from '../../components/ChoiceChip';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Keypad } from '../../components/Keypad';
+import { Row } from '../../components/Layout';
+import { SheetBody } from '../../components/SheetPanel';
+import { showToast } from '../../components/ToastHost';
+import { AlertPriceDisplay } from './AlertPriceDisplay';
+import { usePriceAlertForm } from './usePriceAlertForm';
+
+const OFFSET_PERCENTAGES = [-10, -5, 5, 10];
+
+interface PriceAlertFormProps {
+  market: Market;
+  onCreated: () => void;
+  onShowList: () => void;
+}
+
+export function PriceAlertForm({
+  market,
+  onCreated,
+  onShowList,
+}: PriceAlertFormProps) {
+  const { t } = useTranslation();
+  const form = usePriceAlertForm(market.id, ({ direction, price }) => {
+    showToast({
+      title: t('priceAlerts.created'),
+      message: t(`priceAlerts.createdMessages.${direction}`, {
+        symbol: market.base,
+        price,
+      }),
+    });
+    onCreated();
+  });
+  const { text, changeText, lastPrice } = form;
+  const maxDecimals = new Decimal(market.tickSize).decimalPlaces();
+
+  return (
+    <SheetBody
+      footer={
+        <>
+          <ErrorNotice error={form.error} />
+          <Row gap={12}>
+            <Button
+              fill
+              variant="secondary"
+              label={t('priceAlerts.showList')}
+              onPress={onShowList}
+            />
+            <Button
+              fill
+              label={t('priceAlerts.create')}
+              disabled={!form.condition}
+              isLoading={form.isSubmitting}
+              onPress={form.submitAlert}
+            />
+          </Row>
+        </>
+      }
+    >
+      <AlertPriceDisplay form={form} market={market} />
+      {lastPrice !== undefined && (
+        <Row gap={8}>
+          {OFFSET_PERCENTAGES.map(offsetPct => (
+            <ChoiceChip
+              key={offsetPct}
+              fill
+              label={`${formatSignedAmount(String(offsetPct))}%`}
+              onPress={() =>
+                changeText(calculateOffsetPrice(lastPrice, offsetPct, market))
+              }
+            />
+          ))}
+        </Row>
+      )}
+      <Keypad
+        disabled={form.isSubmitting}
+        onKeyPress={key => changeText(appendAmountKey(text, key, maxDecimals))}
+        onDelete={() => changeText(text.slice(0, -1))}
+        onClear={() => changeText('')}
+      />
+    </SheetBody>
+  );
+}
