@@ -69,4 +69,13 @@ export interface CustomerProfile {
 
 /** The lists in which work waits for staff. */
 export type QueueName =
-  'identity' | 'bankAccounts' | 'deletions' | 'enquiries' | 'leagueFlags';
+  | 'identity'
+  | 'bankAccounts'
+  | 'deletions'
+  | 'withdrawalReviews'
+  | 'payouts'
+  | 'unmatchedDeposits'
+  | 'depositProposals'
+  | 'alerts'
+  | 'enquiries'
+  | 'leagueFlags';

@@ -1,0 +1,3 @@
+import type { PageSection } from '../../layout/pageTypes';
+
+export const COMMUNITY_SECTIONS: PageSection[] = [];

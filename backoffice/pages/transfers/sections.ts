@@ -1,0 +1,3 @@
+import type { PageSection } from '../../layout/pageTypes';
+
+export const TRANSFER_SECTIONS: PageSection[] = [];

@@ -1,0 +1,2 @@
+/** The values of `data-tone` that theme.css defines. */
+export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'error';
