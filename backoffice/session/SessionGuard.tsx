@@ -5,7 +5,7 @@ import { useSignedInStaff } from '../hooks/useSignedInStaff';
 import { MfaCodeForm } from './MfaCodeForm';
 import { PasswordForm } from './PasswordForm';
 import { SessionQueryProvider } from './SessionQueryProvider';
-import { SignInLayout, SplashScreen } from './SignInLayout';
+import { SignInLayout, SessionLoadingPage } from './SignInLayout';
 import { useIdentity } from './useIdentity';
 import { useIdleSignOut } from './useIdleSignOut';
 import { useSignOut } from './useSignOut';
@@ -32,14 +32,14 @@ function StaffRoleGuard({ children }: { children: ReactNode }) {
       </SignInLayout>
     );
   }
-  return staff.data ? children : <SplashScreen />;
+  return staff.data ? children : <SessionLoadingPage />;
 }
 
 /** Shows `children` to staff with an MFA session, and sign-in to the rest. */
 export function SessionGuard({ children }: { children: ReactNode }) {
   const { isRestoring, identity } = useIdentity();
   if (isRestoring) {
-    return <SplashScreen />;
+    return <SessionLoadingPage />;
   }
   const signInForm = identity ? <MfaCodeForm /> : <PasswordForm />;
   return (

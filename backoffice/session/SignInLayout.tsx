@@ -28,7 +28,7 @@ export function SignInLayout({
   );
 }
 
-export function SplashScreen() {
+export function SessionLoadingPage() {
   return (
     <div className={styles.page} role="progressbar" aria-label="Loading">
       <CoinMark size={56} />
