@@ -1,10 +1,55 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { INITIAL_MARKETS } from '../../domain/reference/initialMarkets';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
+import { getFunctionsEmulatorUrl } from '../environment/processEnvironment';
+import { deleteSimulatedHistory } from './deleteSimulatedHistory';
+import { TradingSimulator } from './TradingSimulator';
+
+/** The Functions emulator runs one call at a time, so leave it mostly idle. */
+const STEP_DELAY_MS = 300;
+
+const STEPS_PER_CLEANUP = 200;
+
+const BUSIEST_MARKET_ID = 'btc_krw';
+
+/** Every fourth step trades the busiest market. */
+const MARKET_ROTATION = INITIAL_MARKETS.filter(
+  ({ id }) => id !== BUSIEST_MARKET_ID,
+).flatMap(({ id }, index) =>
+  index % 3 === 0 ? [BUSIEST_MARKET_ID, id] : [id],
+);
 
 /** Resolves once started, then runs until `signal` aborts. */
 export async function startSimulatedTraders(
   dependencies: ServerDependencies,
   signal: AbortSignal,
 ): Promise<void> {
-  void dependencies;
-  void signal;
+  const simulator = new TradingSimulator(
+    dependencies,
+    getFunctionsEmulatorUrl(),
+    Math.random,
+  );
+
+  async function runStep(stepIndex: number) {
+    const marketId = MARKET_ROTATION[stepIndex % MARKET_ROTATION.length];
+    await simulator.advanceMarket(marketId ?? BUSIEST_MARKET_ID);
+    if ((stepIndex + 1) % STEPS_PER_CLEANUP === 0) {
+      await deleteSimulatedHistory(dependencies.firestore);
+    }
+  }
+
+  async function runUntilAborted() {
+    for (let stepIndex = 0; !signal.aborted; stepIndex++) {
+      await runStep(stepIndex).catch((error: unknown) => {
+        if (!signal.aborted) {
+          dependencies.logger.warn(
+            `Simulated trading step failed: error=${error}`,
+          );
+        }
+      });
+      await delay(STEP_DELAY_MS);
+    }
+  }
+
+  void runUntilAborted();
 }

@@ -99,3 +99,10 @@ export function requireOrder({
   }
   throw new RefusalError(result?.errorCode ?? 'unexpected_error');
 }
+
+export function createCancelCommand({
+  id,
+  marketId,
+}: Pick<Order, 'id' | 'marketId'>) {
+  return { type: 'cancel' as const, marketId, orderId: id };
+}

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { toPlaceCommand } from '../../dev/trading/toPlaceCommand';
 import type { CallFunction } from '../../domain/contract';
-import { requireOrder, type OrderCommand } from '../../domain/trading/commands';
+import {
+  createCancelCommand,
+  requireOrder,
+  type OrderCommand,
+} from '../../domain/trading/commands';
 import type { Order, OrderTerms } from '../../domain/trading/types';
 
 /** Locks 950,665 KRW on the Low fee plan. */
@@ -12,24 +17,18 @@ export const DEFAULT_TERMS: OrderTerms = {
   qty: '0.01',
 };
 
-type OrderKey = Pick<Order, 'id' | 'marketId'>;
+export { createCancelCommand };
 
 export function createPlaceCommand(terms: Partial<OrderTerms> = {}) {
-  return {
-    type: 'place' as const,
-    idempotencyKey: randomUUID(),
+  return toPlaceCommand({
     ...DEFAULT_TERMS,
     ...(terms.total && { qty: undefined }),
     ...terms,
-  };
-}
-
-export function createCancelCommand({ id, marketId }: OrderKey) {
-  return { type: 'cancel' as const, marketId, orderId: id };
+  });
 }
 
 export function createAmendCommand(
-  order: OrderKey,
+  order: Pick<Order, 'id' | 'marketId'>,
   changes: Pick<OrderTerms, 'price' | 'qty'>,
 ) {
   return {
