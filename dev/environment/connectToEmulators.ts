@@ -9,11 +9,11 @@ import {
   DEV_PROJECT_ID,
   LOOPBACK_HOST,
   getLoopbackUrl,
-  type DevPorts,
+  type ClientPorts,
 } from './ports';
 
 export function connectToEmulators(
-  ports: DevPorts,
+  ports: ClientPorts,
   persistence: Persistence,
   appName?: string,
 ): FirebaseConnection {

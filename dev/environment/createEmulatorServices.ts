@@ -2,10 +2,10 @@ import type { Persistence } from 'firebase/auth';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import type { BackendServices } from '../../src/services/types';
 import { connectToEmulators } from './connectToEmulators';
-import { LOOPBACK_HOST, type DevPorts } from './ports';
+import { LOOPBACK_HOST, type ClientPorts } from './ports';
 
 export function createEmulatorServices(
-  ports: DevPorts,
+  ports: ClientPorts,
   persistence: Persistence,
   appName?: string,
 ): BackendServices {

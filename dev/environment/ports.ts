@@ -16,6 +16,9 @@ const BASE_PORTS = {
   control: 5180,
   metro: 8081,
   preview: 5173,
+  previewAuthProxy: 5181,
+  previewFirestoreProxy: 5182,
+  previewFunctionsProxy: 5183,
 };
 
 export type DevPorts = typeof BASE_PORTS;
@@ -29,4 +32,16 @@ export function getDevPorts(offset = 0): DevPorts {
 
 export function getLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;
+}
+
+/** The ports that a Firebase client connects to. */
+export type ClientPorts = Pick<DevPorts, 'auth' | 'firestore' | 'functions'>;
+
+/** The preview goes through a proxy, so that its network can be cut. */
+export function getPreviewProxyPorts(ports: DevPorts): ClientPorts {
+  return {
+    auth: ports.previewAuthProxy,
+    firestore: ports.previewFirestoreProxy,
+    functions: ports.previewFunctionsProxy,
+  };
 }

@@ -4,7 +4,9 @@ import { createTestLoginRouter } from '../accounts/createTestLoginRouter';
 import { startHttpServer } from '../environment/network';
 import { getLoopbackUrl } from '../environment/ports';
 import { getPorts } from '../environment/processEnvironment';
+import { createLeagueRouter } from '../league/createLeagueRouter';
 import { startMailServer } from '../mail/startMailServer';
+import { startPreviewNetwork } from '../network/startPreviewNetwork';
 import { createPhotoRouter } from '../photos/createPhotoRouter';
 import { createDevDependencies } from '../server/createDevDependencies';
 import { createTransferRouter } from '../transfers/createTransferRouter';
@@ -18,6 +20,7 @@ export async function startBackend(emulatorArguments: string[] = []) {
   const emulators = await startEmulators(emulatorArguments);
   const dependencies = createDevDependencies();
   const mailServer = await startMailServer();
+  const previewNetwork = await startPreviewNetwork();
 
   const { control, preview } = getPorts();
   const controlApp = express()
@@ -29,14 +32,18 @@ export async function startBackend(emulatorArguments: string[] = []) {
     .use(createPhotoRouter())
     .use(express.json())
     .use('/logins', createTestLoginRouter(dependencies))
+    .use('/league', createLeagueRouter(dependencies))
     .use('/mail', mailServer.router)
+    .use('/network', previewNetwork.router)
     .use('/transfers', createTransferRouter(dependencies));
   const controlServer = await startHttpServer(controlApp, control);
 
   return {
     dependencies,
+    exportData: emulators.exportData,
     async stop() {
       await controlServer.stop();
+      previewNetwork.stop();
       await mailServer.stop();
       await emulators.stop();
     },

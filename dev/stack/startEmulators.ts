@@ -1,5 +1,7 @@
 import { context } from 'esbuild';
+import { execFile } from 'node:child_process';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { getFunctionsBundleOptions } from '../../scripts/build/functionsBundleOptions';
 import { DEV_PROJECT_ID } from '../environment/ports';
 import { requireProgram } from '../environment/prerequisites';
@@ -19,6 +21,7 @@ export async function startEmulators(extraArguments: string[] = []) {
   await bundler.rebuild();
   await bundler.watch();
 
+  const env = { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120' };
   const emulators = startProcess(
     firebase,
     [
@@ -31,13 +34,25 @@ export async function startEmulators(extraArguments: string[] = []) {
     ],
     {
       cwd: directory,
-      env: { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+      env,
       logFile: path.join(directory, 'emulators.log'),
     },
   );
   await emulators.waitForOutput('All emulators ready');
 
   return {
+    async exportData(dataDirectory: string) {
+      await promisify(execFile)(
+        firebase,
+        [
+          'emulators:export',
+          dataDirectory,
+          `--project=${DEV_PROJECT_ID}`,
+          '--force',
+        ],
+        { cwd: directory, env },
+      );
+    },
     async stop() {
       await bundler.dispose();
       await emulators.stop();

@@ -18,8 +18,8 @@ export function startProcess(
 ) {
   mkdirSync(path.dirname(logFile), { recursive: true });
   const log = openSync(logFile, 'w');
-  // Its own process group keeps Ctrl-C from it: after a second SIGINT the
-  // Firebase CLI would exit without saving its data.
+  // Its own process group keeps Ctrl-C from it, so that this process can
+  // export the emulators' data before it stops them.
   const child = spawn(command, commandArguments, {
     ...spawnOptions,
     detached: true,

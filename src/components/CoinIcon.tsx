@@ -54,7 +54,7 @@ export function CoinIcon({
     return <IconDisc name="circle-multiple-outline" size={size} />;
   }
   return (
-    <View aria-hidden style={styles.outline}>
+    <View aria-hidden style={[styles.outline, { width: size }]}>
       <Image source={image} style={{ width: size, height: size }} />
     </View>
   );

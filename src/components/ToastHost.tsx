@@ -97,7 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     borderRadius: radius.control,
     backgroundColor: colors.surface,
-    boxShadow: `0 6px 20px ${colors.shadow}`,
+    boxShadow: `0 8px 16px -8px ${colors.shadow}`,
   },
   content: { paddingHorizontal: 16, paddingVertical: 12 },
   bar: { height: 3, backgroundColor: colors.accent },

@@ -33,7 +33,12 @@ const screens = {
 export function RootNavigator() {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      screenOptions={{
+        headerShown: false,
+        animation: 'slide_from_right',
+        // Swipe back from the edge only, so that it does not take a chart's pan.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen

@@ -1,5 +1,9 @@
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import {
+  ReanimatedLogLevel,
+  configureReanimatedLogger,
+  setUpTests,
+} from 'react-native-reanimated';
 import '@shopify/flash-list/jestSetup';
 
 jest.mock(
@@ -8,4 +12,6 @@ jest.mock(
 );
 
 setUpTests();
+// Reanimated warns about the dependency arrays inside @gorhom/bottom-sheet.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 20_000 });

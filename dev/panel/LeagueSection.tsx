@@ -1,0 +1,3 @@
+export function LeagueSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TestLoginSection() {
+  return null;
+}

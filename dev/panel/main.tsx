@@ -1,0 +1,26 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createRoot } from 'react-dom/client';
+import { LeagueSection } from './LeagueSection';
+import { MailSection } from './MailSection';
+import { NetworkSection } from './NetworkSection';
+import { TestLoginSection } from './TestLoginSection';
+import { TransferSection } from './TransferSection';
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <QueryClientProvider client={new QueryClient()}>
+    <iframe className="phone" title="Naru app" src="/preview/" />
+    <main className="panel">
+      <header className="row">
+        <h1>Dev panel</h1>
+        <a href="/backoffice/" target="_blank">
+          Open the back office
+        </a>
+      </header>
+      <TestLoginSection />
+      <NetworkSection />
+      <TransferSection />
+      <LeagueSection />
+      <MailSection />
+    </main>
+  </QueryClientProvider>,
+);

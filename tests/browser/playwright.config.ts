@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { playwrightOptions } from '../support/browser/playwrightOptions';
+
+export default defineConfig(playwrightOptions);
