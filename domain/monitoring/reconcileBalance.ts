@@ -1,8 +1,7 @@
 import type { BalanceKey } from '../ledger/accounts';
 import type { Balance, LedgerEntry, Posting } from '../ledger/types';
 import { Decimal, sumAmounts, type DecimalString } from '../money/decimal';
-import { getBaseSymbol } from '../reference/marketId';
-import { KRW } from '../reference/types';
+import { getLockedSymbol } from '../trading/order/orderAmounts';
 import type { Order } from '../trading/types';
 import type { Transfer } from '../transfers/types';
 import { calculateWithdrawalTotal } from '../transfers/withdrawalAmount';
@@ -66,10 +65,7 @@ function sumOpenLocks({
   pendingTransfers,
 }: BalanceSnapshot): DecimalString {
   const orderLocks = openOrders
-    .filter(
-      order =>
-        (order.side === 'buy' ? KRW : getBaseSymbol(order.marketId)) === symbol,
-    )
+    .filter(order => getLockedSymbol(order) === symbol)
     .map(order => order.lockedAmount);
   const withdrawalLocks = pendingTransfers
     .filter(

@@ -16,6 +16,8 @@ export interface AddressList {
   /** Canonical and distinct, in file order. */
   addresses: string[];
   duplicateCount: number;
+  /** The lines above the first address. */
+  headings: string[];
   errors: AddressListError[];
 }
 
@@ -44,15 +46,21 @@ function parseLine(
  */
 export function parseAddressList(network: Network, text: string): AddressList {
   const addresses: string[] = [];
+  const headings: string[] = [];
   const errors: AddressListError[] = [];
 
   // Each line is parsed alone, so a title cannot hide the table's delimiter.
   text.split(/\r\n|\r|\n/).forEach((line, index) => {
     const [row = []] = Papa.parse<string[]>(line.trim()).data;
     const cells = row.map(cell => cell.trim()).filter(cell => cell !== '');
-    const isHeading =
-      addresses.length + errors.length === 0 && !ADDRESS_LIKE_TEXT.test(line);
-    if (cells.length === 0 || isHeading) {
+    if (cells.length === 0) {
+      return;
+    }
+    if (
+      addresses.length + errors.length === 0 &&
+      !ADDRESS_LIKE_TEXT.test(line)
+    ) {
+      headings.push(cells.join(' '));
       return;
     }
     const result = parseLine(network, cells);
@@ -67,6 +75,7 @@ export function parseAddressList(network: Network, text: string): AddressList {
   return {
     addresses: distinctAddresses,
     duplicateCount: addresses.length - distinctAddresses.length,
+    headings,
     errors,
   };
 }

@@ -14,7 +14,7 @@ import { runTransaction, setDocument } from '../core/transaction';
 import { raiseAlert } from './alertStore';
 import { reconcileAccount } from './reconcileAccount';
 
-export const ROTATION_BALANCE_COUNT = 200;
+const ROTATION_BALANCE_COUNT = 200;
 const ACTIVE_PAGE_SIZE = 500;
 const CONCURRENT_ACCOUNT_COUNT = 10;
 const MAX_REPORTED_MISMATCHES = 20;

@@ -3,6 +3,7 @@ import { findAccessRefusal } from '../../../../domain/core/access';
 import { RefusalError } from '../../../../domain/core/RefusalError';
 import { createWithdrawalLockEntry } from '../../../../domain/transfers/transferEntries';
 import type { Transfer } from '../../../../domain/transfers/types';
+import { prepareSecurityMail } from '../../auth/securityMail';
 import { verifyActionCode } from '../../auth/verifyActionCode';
 import type { SessionCaller } from '../../core/authorizeCaller';
 import {
@@ -37,7 +38,7 @@ async function readRepeatedWithdrawal(
 
 async function createWithdrawal(
   scope: TransactionScope,
-  { userId }: SessionCaller,
+  { userId, session }: SessionCaller,
   transferId: string,
   request: WithdrawalRequest,
 ): Promise<Transfer> {
@@ -51,6 +52,7 @@ async function createWithdrawal(
     user,
     request,
   );
+  const sendSecurityMail = await prepareSecurityMail(scope, user);
 
   const state = quote.reviewReasons.length > 0 ? 'under_review' : 'requested';
   const transfer: Transfer = {
@@ -72,6 +74,10 @@ async function createWithdrawal(
   if (state === 'requested') {
     enqueueWithdrawalPayout(scope, transfer, user);
   }
+  sendSecurityMail({
+    type: 'withdrawal_requested',
+    deviceName: session.deviceName,
+  });
   return saveStateChange(scope, transfer);
 }
 
