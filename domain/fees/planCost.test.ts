@@ -1,4 +1,9 @@
-import { calculatePlanCostKrw } from './planCost';
+import {
+  calculatePlanCostKrw,
+  findPlanIdHeldSince,
+  findPlanSaving,
+  getCostPeriodStart,
+} from './planCost';
 
 const LOW_FEE = {
   makerRate: '0.0005',
@@ -34,3 +39,30 @@ it('rounds the fee up and the rebate down', () => {
 it('costs nothing without trades', () => {
   expect(calculatePlanCostKrw(REWARD, [])).toBe('0');
 });
+
+it('finds the cheaper plan and its saving', () => {
+  expect(findPlanSaving([REWARD, LOW_FEE], DAYS)).toEqual({
+    plan: LOW_FEE,
+    savingKrw: '18400',
+  });
+});
+
+it('finds no saving when the plans cost the same', () => {
+  expect(findPlanSaving([REWARD, LOW_FEE], [])).toBeUndefined();
+});
+
+it('counts today as one of the 30 days', () => {
+  expect(getCostPeriodStart('2027-01-30')).toBe('2027-01-01');
+});
+
+it.each([
+  ['2026-12-31T23:59+09:00', 'reward'],
+  ['2027-01-01T00:01+09:00', undefined],
+])(
+  'after a switch at %s, the plan held since 1 January is %s',
+  (time, expectedPlanId) => {
+    const user = { feePlanId: 'reward', feePlanChangedAt: Date.parse(time) };
+
+    expect(findPlanIdHeldSince(user, '2027-01-01')).toBe(expectedPlanId);
+  },
+);

@@ -1,0 +1,5 @@
+import type { QuerySpec } from '../core/query';
+
+export function queryFeePlans(): QuerySpec<'feePlans'> {
+  return { collection: 'feePlans' };
+}

@@ -1,0 +1,3 @@
+import { queryFeePlans } from '../../../domain/fees/queries';
+
+export default { queryFeePlans: [queryFeePlans()] };
