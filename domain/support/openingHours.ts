@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import { HOUR_MS, type EpochMs } from '../time/duration';
 import {
   addCalendarDays,
@@ -22,12 +23,16 @@ export interface OpeningStatus {
   closesAt: EpochMs;
 }
 
-const SUNDAY = 0;
-const SATURDAY = 6;
+const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+
+/** A date-only string parses as UTC in every time zone. */
+export function getWeekday(date: CalendarDate) {
+  return WEEKDAYS[new Date(date).getUTCDay() as Day];
+}
 
 function isBusinessDay(date: CalendarDate, holidays: readonly CalendarDate[]) {
-  const weekday = new Date(date).getUTCDay();
-  return weekday !== SATURDAY && weekday !== SUNDAY && !holidays.includes(date);
+  const weekday = getWeekday(date);
+  return weekday !== 'sat' && weekday !== 'sun' && !holidays.includes(date);
 }
 
 export function getOpeningStatus(
