@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-export const MIN_ALIAS_LENGTH = 3;
-export const MAX_ALIAS_LENGTH = 16;
+const MIN_ALIAS_LENGTH = 3;
+const MAX_ALIAS_LENGTH = 16;
 
 /** Leaves room for padding and for Hangul in decomposed form. */
 const MAX_INPUT_LENGTH = 100;

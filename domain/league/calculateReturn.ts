@@ -4,6 +4,14 @@ import type { ReturnFigures } from './types';
 /** Resolves one won on a start value of a trillion. */
 const RETURN_DECIMALS = 10;
 
+export function calculateProfitKrw(
+  terms: Omit<ReturnFigures, 'returnPct' | 'isToppedUp'>,
+): DecimalString {
+  return Decimal.sub(terms.currentValueKrw, terms.startValueKrw)
+    .minus(terms.netDepositsKrw)
+    .toFixed();
+}
+
 /**
  * `cashFlowsKrw` are the completed transfers since joining, oldest first:
  * deposits are positive and withdrawals negative.
@@ -25,15 +33,16 @@ export function calculateReturn(
     }
   }
 
-  const profit = Decimal.sub(currentValueKrw, startValue).minus(netDeposits);
-  const returnPct = startValue.isZero()
-    ? new Decimal(0)
-    : profit.div(startValue).mul(100).toDecimalPlaces(RETURN_DECIMALS);
-  return {
+  const terms = {
     startValueKrw: startValue.toFixed(),
     currentValueKrw,
     netDepositsKrw: netDeposits.toFixed(),
-    returnPct: returnPct.toFixed(),
-    isToppedUp,
   };
+  const returnPct = startValue.isZero()
+    ? '0'
+    : Decimal.div(calculateProfitKrw(terms), startValue)
+        .mul(100)
+        .toDecimalPlaces(RETURN_DECIMALS)
+        .toFixed();
+  return { ...terms, returnPct, isToppedUp };
 }
