@@ -26,3 +26,7 @@ export function getNotificationId(
 ): string {
   return `${userId}_${event.type}_${getSourceId(event)}`;
 }
+
+export function getDeviceTokenId(userId: string, token: string): string {
+  return `${userId}_${token}`;
+}
