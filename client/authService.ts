@@ -12,6 +12,7 @@ import {
 import type { ErrorCode } from '../domain/contract';
 import { RefusalError, toRefusalError } from '../domain/core/RefusalError';
 import type { Language } from '../domain/reference/types';
+import { CALL_TIMEOUT_MS } from './createCallFunction';
 
 /** Who Firebase Auth has signed in. Only MFA adds `sessionId`. */
 export interface Identity {
@@ -37,7 +38,6 @@ const ERROR_CODE_BY_AUTH_CODE: Record<string, ErrorCode> = {
   'auth/invalid-email': 'email_invalid',
   'auth/network-request-failed': 'offline',
   'auth/password-does-not-meet-requirements': 'password_too_short',
-  'auth/timeout': 'timeout',
   'auth/too-many-requests': 'sign_in_throttled',
   'auth/user-disabled': 'account_disabled',
   'auth/user-not-found': 'credentials_wrong',
@@ -46,12 +46,22 @@ const ERROR_CODE_BY_AUTH_CODE: Record<string, ErrorCode> = {
 };
 
 async function translateAuthErrors(request: Promise<unknown>): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // The SDK's own timeout is 60 s on a phone, and is not configurable.
+  const timeout = new Promise((_, reject) => {
+    timer = setTimeout(
+      () => reject(new RefusalError('timeout')),
+      CALL_TIMEOUT_MS,
+    );
+  });
   try {
-    await request;
+    await Promise.race([request, timeout]);
   } catch (error) {
     const code =
       error instanceof FirebaseError && ERROR_CODE_BY_AUTH_CODE[error.code];
     throw code ? new RefusalError(code) : toRefusalError(error);
+  } finally {
+    clearTimeout(timer);
   }
 }
 

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { SessionState } from '../stores/sessionStore';
+import type { SessionState } from '../stores/session/sessionState';
 import { useStores } from './useStores';
 
 export function useSession<Selection>(
@@ -13,4 +13,8 @@ export function useUserId(): string | undefined {
   return useSession(session =>
     session.status === 'signedIn' ? session.userId : undefined,
   );
+}
+
+export function useBiometricLock() {
+  return useStore(useStores().session.biometricLock);
 }

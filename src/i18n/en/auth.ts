@@ -122,6 +122,7 @@ export const auth = {
     share: 'Save to…',
     shareFailed: 'Saving didn’t work. Copy the codes instead.',
     saved: 'I’ve saved these codes somewhere safe',
+    notSaved: 'Save the codes first, then tick this box.',
   },
   recovery: {
     title: 'Use a recovery code',

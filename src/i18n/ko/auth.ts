@@ -123,6 +123,7 @@ export const auth: typeof english = {
     share: '내보내기',
     shareFailed: '내보내지 못했어요. 코드를 복사해 주세요.',
     saved: '안전한 곳에 보관했어요',
+    notSaved: '코드를 보관한 뒤 체크해 주세요.',
   },
   recovery: {
     title: '복구 코드로 로그인',

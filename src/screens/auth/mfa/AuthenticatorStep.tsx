@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MfaEnrollment } from '../../../../domain/auth/types';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { CopyableField } from '../../../components/CopyableField';
+import { StackHeader } from '../../../components/Header';
+import { MfaCodeSheet } from '../../../components/mfa/MfaCodeSheet';
+import { Notice } from '../../../components/Notice';
+import { QrTile } from '../../../components/QrTile';
+import { ScrollScreen } from '../../../components/Screen';
+import { useServices } from '../../../hooks/useServices';
+import { PageHeading } from '../PageHeading';
+import { splitIntoGroups } from './splitIntoGroups';
+
+interface AuthenticatorStepProps {
+  enrollment: MfaEnrollment;
+  onSubmitCode: (code: string) => Promise<unknown>;
+}
+
+export function AuthenticatorStep({
+  enrollment: { secret, uri },
+  onSubmitCode,
+}: AuthenticatorStepProps) {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isAppMissing, setIsAppMissing] = useState(false);
+
+  async function openAuthenticator() {
+    setIsAppMissing((await links.openUrl(uri)) === 'unsupported');
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title={t('auth.setup.header')} />}
+      footer={
+        <>
+          {isAppMissing && <Notice message={t('auth.setup.noApp')} />}
+          <Button
+            label={t('auth.setup.enterCode')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </>
+      }
+    >
+      <PageHeading
+        title={t('auth.setup.title')}
+        message={t('auth.setup.message')}
+      />
+      <Card>
+        <QrTile value={uri} label={t('auth.setup.qrLabel')} />
+        <CopyableField
+          label={t('auth.setup.key')}
+          value={secret}
+          displayValue={splitIntoGroups(secret).join(' ')}
+        />
+        <Button
+          compact
+          label={t('auth.setup.openApp')}
+          icon="open-in-new"
+          variant="outline"
+          onPress={openAuthenticator}
+        />
+      </Card>
+      <MfaCodeSheet
+        isOpen={isSheetOpen}
+        title={t('auth.setup.codeTitle')}
+        message={t('auth.setup.codeMessage')}
+        onSubmit={onSubmitCode}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </ScrollScreen>
+  );
+}

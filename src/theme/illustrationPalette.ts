@@ -1,0 +1,45 @@
+/** The colours of the Welcome pictures, which are the same in both themes. */
+export const illustrationPalette = {
+  gold: {
+    light: '#FFE27A',
+    base: '#F0B90B',
+    shade: '#C98A06',
+    deep: '#8F5A00',
+  },
+  paper: '#FFF8E7',
+  ferry: {
+    sky: ['#FFF3CF', '#FFC98A'],
+    farHills: '#F0A070',
+    nearHills: '#B8605A',
+    water: ['#3F8592', '#12384B'],
+    sail: '#E0662F',
+    sailShade: '#B94A22',
+    hull: '#2A1A1F',
+  },
+  skyline: {
+    sky: ['#0C1440', '#33449C'],
+    buildings: '#1B2668',
+    water: ['#16205A', '#080D2B'],
+    rise: '#FF5C72',
+    fall: '#5B9DFF',
+    ink: '#080D2B',
+  },
+  vault: {
+    sky: ['#062B3A', '#1C8590'],
+    aurora: '#6FF2C5',
+    farPeaks: '#176576',
+    rock: '#7CC4D2',
+    rockShade: '#3E93AA',
+    snow: '#F4FCFF',
+    snowShade: '#BFE3EE',
+    steel: '#0B3445',
+  },
+  league: {
+    sky: ['#4B1B78', '#E4506A'],
+    podium: '#2E1150',
+    podiumFace: '#43196F',
+    podiumTop: '#7A44B5',
+    mint: '#6FE3D0',
+    coral: '#FF9AA2',
+  },
+} as const;
