@@ -20,6 +20,8 @@ export const photosContract = {
     ).returns<UploadTarget & { photoRef: string }>(),
   },
   errorCodes: [
+    'photo_capture_failed',
+    'photo_unreadable',
     'photo_upload_limit',
     'photo_upload_failed',
     'photo_not_found',
