@@ -16,6 +16,16 @@ function createDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
 }
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
+const defaultConfig = getDefaultConfig(__dirname);
+const { minifierConfig } = defaultConfig.transformer;
+
+module.exports = mergeConfig(defaultConfig, {
   resolver: { blockList: UNWATCHED_DIRECTORIES.map(createDirectoryPattern) },
+  transformer: {
+    minifierConfig: {
+      ...minifierConfig,
+      // Hermes reads UTF-8, in which Hangul is half the size of its escapes.
+      output: { ...minifierConfig.output, ascii_only: false, comments: false },
+    },
+  },
 });

@@ -1,6 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { getDevPorts } from '../environment/ports';
-import { getPorts } from '../environment/processEnvironment';
 
 const FORWARDED_SERVERS = [
   'auth',
@@ -22,9 +21,8 @@ if (deviceState.status !== 0) {
 
 // The dev entry connects to the default ports of the device's own loopback.
 for (const server of FORWARDED_SERVERS) {
-  const devicePort = getDevPorts()[server];
-  const hostPort = getPorts()[server];
-  execFileSync('adb', ['reverse', `tcp:${devicePort}`, `tcp:${hostPort}`]);
+  const address = `tcp:${getDevPorts()[server]}`;
+  execFileSync('adb', ['reverse', address, address]);
 }
 
 const { status } = spawnSync(

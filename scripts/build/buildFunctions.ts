@@ -4,8 +4,10 @@ import functionsPackage from '../../functions/package.json';
 import type { Artefact } from './artefact';
 import { getFunctionsBundleOptions } from './functionsBundleOptions';
 
-export async function buildFunctions(): Promise<Artefact> {
-  const outputPath = path.join('functions', functionsPackage.main);
+export async function buildFunctions(
+  packageDirectory = 'functions',
+): Promise<Artefact> {
+  const outputPath = path.join(packageDirectory, functionsPackage.main);
   const { metafile } = await build({
     ...getFunctionsBundleOptions('functions/src/index.ts', outputPath),
     metafile: true,

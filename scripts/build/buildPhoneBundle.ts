@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import type { Artefact } from './artefact';
 
-/** The executables that React Native's Gradle plugin runs. */
+/** The executable that React Native's Gradle plugin runs. */
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'
 }/hermesc`;
