@@ -146,6 +146,12 @@ describe('an invalid address', () => {
     expect(validateAddress(network, address)).toEqual({ isValid: false, code });
   });
 
+  it('is not taken for a Solana address after a typing error', () => {
+    expect(
+      validateAddress('bitcoin', 'bc1qq5v5447ymn95ezdck46k2gkzk2kcj9m99sce228'),
+    ).toMatchObject({ code: 'address_checksum_mismatch' });
+  });
+
   it('is refused without throwing, whatever text is inserted', () => {
     fc.assert(
       fc.property(

@@ -37,6 +37,13 @@ const ADDRESS_DECODERS: Record<Network, (text: string) => DecodeResult> = {
   zilliqa: decodeZilliqaAddress,
 };
 
+/** Solana has no checksum, so it would claim many mistyped addresses. */
+function isValidOnChecksummedNetwork(text: string): boolean {
+  return Object.values(ADDRESS_DECODERS).some(
+    decode => decode !== decodeSolanaAddress && decode(text).isValid,
+  );
+}
+
 /** Another network's address fails as a typing error would; name the cause. */
 function refineErrorCode(
   code: AddressErrorCode,
@@ -44,8 +51,7 @@ function refineErrorCode(
 ): AddressErrorCode {
   const isGeneric =
     code === 'address_malformed' || code === 'address_checksum_mismatch';
-  return isGeneric &&
-    Object.values(ADDRESS_DECODERS).some(decode => decode(text).isValid)
+  return isGeneric && isValidOnChecksummedNetwork(text)
     ? 'address_other_network'
     : code;
 }
