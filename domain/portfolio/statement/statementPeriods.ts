@@ -7,6 +7,8 @@ export const STATEMENT_PRESETS = [
   'lastYear',
 ] as const;
 
+export type StatementPreset = (typeof STATEMENT_PRESETS)[number];
+
 /** KST days, both inclusive. */
 export interface StatementPeriod {
   fromDate: CalendarDate;
@@ -22,7 +24,7 @@ function getYearToDate(toDate: CalendarDate): StatementPeriod {
 }
 
 export function getPresetPeriod(
-  preset: (typeof STATEMENT_PRESETS)[number],
+  preset: StatementPreset,
   today: CalendarDate,
 ): StatementPeriod {
   switch (preset) {

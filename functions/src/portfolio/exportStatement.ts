@@ -15,6 +15,9 @@ import { readQuery, type ReadScope } from '../core/firestore';
 import type { CallHandler } from '../core/serverArea';
 import { readStatementRows, type StatementScope } from './readStatementRows';
 
+/** Keeps the response near 1 MB, and the call within the app's timeout. */
+const MAX_TRADE_COUNT = 10_000;
+
 async function readOpeningBalance(
   scope: StatementScope,
   symbol: string,
@@ -39,7 +42,7 @@ async function readStatement(
   const balances = await readQuery(readScope, queryUserBalances(userId));
   const symbols = balances.map(balance => balance.symbol);
   const scope = { ...readScope, userId, symbols, range };
-  const rows = await readStatementRows(scope);
+  const rows = await readStatementRows(scope, MAX_TRADE_COUNT);
   const summaries = await Promise.all(
     symbols.map(async symbol =>
       summarizeAsset(symbol, await readOpeningBalance(scope, symbol), rows),

@@ -17,10 +17,8 @@ import {
   type ReadScope,
 } from '../core/firestore';
 
-const MAX_STATEMENT_TRADES = 10_000;
-
-/** A trade changes two balances, and a transfer one. */
-const MAX_BALANCE_CHANGES = 2 * MAX_STATEMENT_TRADES;
+/** A trade changes two balances. A transfer changes one. */
+const CHANGES_PER_TRADE = 2;
 
 export interface StatementScope extends ReadScope {
   userId: string;
@@ -30,21 +28,25 @@ export interface StatementScope extends ReadScope {
 }
 
 /** Oldest first. Counts before it reads, so that a refusal is cheap. */
-async function readEntries(scope: StatementScope): Promise<LedgerEntry[]> {
+async function readEntries(
+  scope: StatementScope,
+  maxTradeCount: number,
+): Promise<LedgerEntry[]> {
   const { userId, symbols, range } = scope;
+  const maxChangeCount = maxTradeCount * CHANGES_PER_TRADE;
   const queries = symbols.map(symbol =>
     queryBalanceChanges(
       getBalanceId({ userId, symbol }),
       range,
-      MAX_BALANCE_CHANGES + 1,
+      maxChangeCount + 1,
     ),
   );
   const counts = await Promise.all(
     queries.map(query => countQuery(scope, query)),
   );
-  if (counts.reduce((sum, count) => sum + count, 0) > MAX_BALANCE_CHANGES) {
+  if (counts.reduce((sum, count) => sum + count, 0) > maxChangeCount) {
     throw new RefusalError('statement_too_large', {
-      limit: MAX_STATEMENT_TRADES,
+      limit: maxTradeCount,
     });
   }
   const results = await Promise.all(
@@ -76,8 +78,9 @@ function getRowTransferId({ event }: StatementRow): string | undefined {
 /** The ledger gives the amounts; fills and transfers add fees and details. */
 export async function readStatementRows(
   scope: StatementScope,
+  maxTradeCount: number,
 ): Promise<StatementRow[]> {
-  const entries = await readEntries(scope);
+  const entries = await readEntries(scope, maxTradeCount);
   const rows = entries.flatMap(entry => toStatementRows(entry, scope.userId));
   const fillIds = rows.flatMap(row => getRowFillId(row) ?? []);
   const transferIds = rows.flatMap(row => getRowTransferId(row) ?? []);

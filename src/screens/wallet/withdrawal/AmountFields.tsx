@@ -1,0 +1,102 @@
+import type { UseControllerReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  formatAmount,
+  formatKrwAmount,
+} from '../../../../domain/format/amounts';
+import { parseAmountInput } from '../../../../domain/money/amountInput';
+import { Decimal, type DecimalString } from '../../../../domain/money/decimal';
+import { calculateValueKrw } from '../../../../domain/portfolio/valuation';
+import type { Asset } from '../../../../domain/reference/types';
+import { AppText } from '../../../components/AppText';
+import { InsetPanel } from '../../../components/Card';
+import { ChoiceChip } from '../../../components/ChoiceChip';
+import { Column, Row } from '../../../components/Layout';
+import { TextField } from '../../../components/TextField';
+import { translateErrorCode } from '../../../i18n/translateError';
+import { useLastPrice } from '../hooks/useLastPrices';
+import { CostRows } from './CostRows';
+import type { WithdrawalValues } from './withdrawalSchema';
+
+const QUICK_PERCENTAGES = [25, 50, 75, 100];
+
+interface AmountFieldsProps extends UseControllerReturn<
+  WithdrawalValues,
+  'amount'
+> {
+  asset: Asset;
+  maxAmount: DecimalString;
+  onFocus: () => void;
+}
+
+export function AmountFields({
+  asset,
+  maxAmount,
+  field,
+  fieldState,
+  onFocus,
+}: AmountFieldsProps) {
+  const { symbol, decimals, minWithdraw } = asset;
+  const { t } = useTranslation();
+  const lastPrice = useLastPrice(symbol);
+  const { amount } = parseAmountInput(field.value, symbol);
+  const errorCode = fieldState.error?.message;
+
+  function fillPercentage(percentage: number) {
+    const share = Decimal.mul(maxAmount, percentage).div(100);
+    field.onChange(
+      formatAmount(share.toDecimalPlaces(decimals, Decimal.ROUND_DOWN)),
+    );
+  }
+
+  function describeError(code: string): string {
+    return code === 'insufficient_funds'
+      ? t('transfers.withdrawal.exceedsBalance')
+      : translateErrorCode(t, code, { symbol, decimals, minWithdraw });
+  }
+
+  return (
+    <Column gap={8}>
+      <TextField
+        ref={field.ref}
+        label={t('transfers.withdrawal.amount')}
+        placeholder={t('transfers.withdrawal.minimum', { minWithdraw })}
+        value={field.value}
+        onChangeText={field.onChange}
+        onFocus={onFocus}
+        showSoftInputOnFocus={false}
+        caretHidden
+        autoComplete="off"
+        error={errorCode && describeError(errorCode)}
+        hint={
+          amount &&
+          lastPrice &&
+          `≈ ${formatKrwAmount(calculateValueKrw(amount, lastPrice))}`
+        }
+        trailing={
+          <AppText color="textMuted" style={{ paddingRight: 8 }}>
+            {symbol}
+          </AppText>
+        }
+      />
+      <Row gap={8}>
+        {QUICK_PERCENTAGES.map(percentage => (
+          <ChoiceChip
+            key={percentage}
+            fill
+            label={
+              percentage === 100
+                ? t('transfers.withdrawal.max')
+                : `${percentage}%`
+            }
+            disabled={maxAmount === '0'}
+            onPress={() => fillPercentage(percentage)}
+          />
+        ))}
+      </Row>
+      <InsetPanel>
+        <CostRows symbol={symbol} amount={amount} fee={asset.withdrawFee} />
+      </InsetPanel>
+    </Column>
+  );
+}

@@ -1,0 +1,56 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Column } from '../../../components/Layout';
+import { PAGE_MARGIN } from '../../../theme/tokens';
+
+interface KeypadScrollViewProps {
+  isKeypadOpen: boolean;
+  onCloseKeypad: () => void;
+  /** Follows `children`, and scrolls into view when the keypad opens. */
+  keypadFields: ReactNode;
+  /** Focusing one of these closes the keypad, for the system keyboard. */
+  children: ReactNode;
+}
+
+/** Does for the in-app keypad what the platform does for its keyboard. */
+export function KeypadScrollView({
+  isKeypadOpen,
+  onCloseKeypad,
+  keypadFields,
+  children,
+}: KeypadScrollViewProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const keypadFieldsOffset = useRef(0);
+
+  function revealKeypadFields() {
+    if (isKeypadOpen) {
+      scrollViewRef.current?.scrollTo({ y: keypadFieldsOffset.current });
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onLayout={revealKeypadFields}
+      onScrollBeginDrag={onCloseKeypad}
+    >
+      <Column
+        gap={16}
+        onFocus={onCloseKeypad}
+        onLayout={({ nativeEvent: { layout } }) => {
+          keypadFieldsOffset.current = layout.y + layout.height;
+        }}
+      >
+        {children}
+      </Column>
+      <View style={styles.keypadFields}>{keypadFields}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 4 },
+  keypadFields: { paddingTop: 12 },
+});

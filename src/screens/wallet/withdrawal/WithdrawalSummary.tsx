@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { abbreviateAddress } from '../../../../domain/addresses/formatAddress';
+import type { BankAccount } from '../../../../domain/reference/banks';
+import type { Asset } from '../../../../domain/reference/types';
+import { InsetPanel } from '../../../components/Card';
+import { KeyValueRow } from '../../../components/KeyValueRow';
+import { Notice } from '../../../components/Notice';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { formatMaskedBankAccount } from '../../../i18n/formatBankAccount';
+import { getMemoKind } from '../destination/memoKind';
+import { describeReviewReasons } from '../transfers/transferText';
+import { CostRows } from './CostRows';
+import type { QuotedWithdrawal } from './useWithdrawalSubmission';
+
+interface WithdrawalSummaryProps extends QuotedWithdrawal {
+  asset: Asset;
+  bankAccount: BankAccount | undefined;
+}
+
+/** What the MFA code confirms, and whether staff will review it. */
+export function WithdrawalSummary({
+  asset,
+  bankAccount,
+  draft,
+  quote,
+}: WithdrawalSummaryProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const recipient = draft.address
+    ? abbreviateAddress(draft.address)
+    : bankAccount && formatMaskedBankAccount(bankAccount, language);
+  return (
+    <>
+      <InsetPanel gap={4}>
+        <KeyValueRow label={t('transfers.to')} value={recipient ?? ''} />
+        {asset.needsMemo && (
+          <KeyValueRow
+            label={t(`transfers.${getMemoKind(asset)}.label`)}
+            value={draft.memo ?? t('transfers.withdrawal.noMemo')}
+          />
+        )}
+        <CostRows symbol={asset.symbol} amount={draft.amount} fee={quote.fee} />
+      </InsetPanel>
+      {quote.reviewReasons.length > 0 ? (
+        <Notice
+          icon="shield-search"
+          title={t('transfers.withdrawal.reviewTitle')}
+          message={describeReviewReasons(t, quote.reviewReasons)}
+        />
+      ) : (
+        <Notice tone="success" message={t('transfers.withdrawal.noReview')} />
+      )}
+    </>
+  );
+}
