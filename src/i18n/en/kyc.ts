@@ -73,7 +73,6 @@ export const kyc = {
     retake: 'Retake',
     gallery: 'Gallery',
     shutter: 'Shutter',
-    closeCamera: 'Close camera',
     denied: 'Camera access is off, so choose a photo from your gallery.',
     unavailable:
       'The camera isn’t available, so choose a photo from your gallery.',
@@ -141,7 +140,6 @@ export const kyc = {
     hold: 'Your account changed, so withdrawals are on hold until {{holdEndsAt, deadline}}.',
     change: 'Change bank account',
     changeRequest: 'Change request',
-    newAccount: 'New account',
     cancelRequest: 'Cancel request',
     cancelTitle: 'Cancel this change?',
     cancelMessage: 'Your current account stays in use.',

@@ -1,0 +1,21 @@
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Layout';
+
+interface StepHeadingProps {
+  heading: string;
+  message: string;
+  align?: 'center';
+}
+
+export function StepHeading({ heading, message, align }: StepHeadingProps) {
+  return (
+    <Column gap={4}>
+      <AppText role="heading" size={24} weight={700} align={align}>
+        {heading}
+      </AppText>
+      <AppText size={16} color="textMuted" align={align}>
+        {message}
+      </AppText>
+    </Column>
+  );
+}
