@@ -1,19 +1,11 @@
 import { aggregateCandles } from '../../domain/marketData/candles';
 import { CANDLE_INTERVALS } from '../../domain/marketData/intervals';
 import { createTicker } from '../../domain/marketData/ticker';
-import type { Market } from '../../domain/reference/types';
 import { generateMarketHistory } from './generateMarketHistory';
+import { requireInitialMarket } from './requireInitialMarket';
 
 const NOW = Date.parse('2027-01-06T03:27:40Z');
-const MARKET: Market = {
-  id: 'zil_krw',
-  base: 'ZIL',
-  quote: 'KRW',
-  qtyDecimals: 8,
-  tickSize: '0.01',
-  minOrderKrw: '5000',
-  status: 'open',
-};
+const MARKET = requireInitialMarket('zil_krw');
 
 const history = generateMarketHistory(MARKET, NOW);
 

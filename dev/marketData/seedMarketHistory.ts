@@ -1,24 +1,22 @@
-import { INITIAL_MARKETS } from '../../domain/reference/initialMarkets';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { generateMarketHistory } from './generateMarketHistory';
+import { requireInitialMarket } from './requireInitialMarket';
 import { SAMPLE_PRICES } from './samplePrices';
 import { storeMarketHistory } from './storeMarketHistory';
 
-/** Gives each market a ticker at its sample price and about 25 candle pages. */
+/** Gives each market a ticker at its sample price and 22 candle pages. */
 export async function seedMarketHistory(
   dependencies: ServerDependencies,
   marketIds: readonly string[] = Object.keys(SAMPLE_PRICES),
 ): Promise<void> {
-  const markets = INITIAL_MARKETS.filter(({ id }) => marketIds.includes(id));
   await Promise.all(
-    markets.map(market => {
+    marketIds.map(marketId => {
       const now = dependencies.clock.now();
-      return storeMarketHistory(
-        dependencies,
-        market.id,
-        generateMarketHistory(market, now),
+      const history = generateMarketHistory(
+        requireInitialMarket(marketId),
         now,
       );
+      return storeMarketHistory(dependencies, marketId, history, now);
     }),
   );
 }

@@ -4,12 +4,13 @@ import { MAX_ACTIVE_ALERT_COUNT } from '../../../domain/priceAlerts/queries';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { LoadableList } from '../../components/LoadableList';
 import { RequireSignIn } from '../../components/RequireSignIn';
 import { Screen } from '../../components/Screen';
 import { StaleBanner } from '../../components/StaleBanner';
 import { openTab } from '../../navigation/navigationRef';
+import { PermissionNotice } from '../notifications/PermissionNotice';
 import { PriceAlertRow } from './PriceAlertRow';
 import {
   isSectionHeading,
@@ -36,10 +37,17 @@ function AlertSectionHeading({ id, alertCount }: SectionHeading) {
 
 function PriceAlertList() {
   const { t } = useTranslation();
+  const list = usePriceAlertList();
+  const hasAlerts = Boolean(list.data?.length);
   return (
     <LoadableList
-      loadable={usePriceAlertList()}
-      ListHeaderComponent={StaleBanner}
+      loadable={list}
+      ListHeaderComponent={
+        <Column gap={12}>
+          <StaleBanner />
+          {hasAlerts && <PermissionNotice />}
+        </Column>
+      }
       getItemType={item => (isSectionHeading(item) ? 'heading' : 'alert')}
       renderItem={({ item }) =>
         isSectionHeading(item) ? (

@@ -3,7 +3,6 @@ import {
   type DecimalString,
 } from '../../../../domain/money/decimal';
 import { getRemainingQty } from '../../../../domain/trading/order/orderAmounts';
-import { isAwaitingStop } from '../../../../domain/trading/order/orderLifecycle';
 import type { Order } from '../../../../domain/trading/types';
 import type { ColorName } from '../../../theme/theme';
 
@@ -34,15 +33,26 @@ export interface PriceLevel {
   qty?: DecimalString;
 }
 
+type OpenOrder = Pick<
+  Order,
+  | 'side'
+  | 'orderType'
+  | 'price'
+  | 'stopPrice'
+  | 'triggeredAt'
+  | 'qty'
+  | 'filledQty'
+>;
+
 export function getPriceLevelKey({ kind, price }: PriceLevel): string {
   return `${kind}_${price}`;
 }
 
 /** A stop-limit order is not in the book until it triggers; an OCO order is. */
-function getOrderLevels(order: Order): Required<PriceLevel>[] {
+function getOrderLevels(order: OpenOrder): Required<PriceLevel>[] {
   const qty = getRemainingQty(order);
   const limitLevel = { kind: order.side, price: order.price, qty };
-  if (order.stopPrice === undefined || !isAwaitingStop(order)) {
+  if (order.stopPrice === undefined || order.triggeredAt !== undefined) {
     return [limitLevel];
   }
   const stopLevel = { kind: 'stop' as const, price: order.stopPrice, qty };
@@ -51,7 +61,7 @@ function getOrderLevels(order: Order): Required<PriceLevel>[] {
 
 /** Orders of one kind at one price share a level. */
 export function createPriceLevels(
-  orders: readonly Order[],
+  orders: readonly OpenOrder[],
   averageCost: DecimalString | undefined,
 ): PriceLevel[] {
   const levelsByKey = new Map<string, Required<PriceLevel>>();
