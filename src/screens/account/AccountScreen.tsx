@@ -1,12 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/IconButton';
+import { LoadableContent } from '../../components/LoadableContent';
+import { ScrollScreen } from '../../components/Screen';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useSession } from '../../hooks/useSession';
+import { AccountMenu } from './overview/AccountMenu';
+import { AccountNotices } from './overview/AccountNotices';
+import { ProfileSummary } from './overview/ProfileSummary';
+import { VisitorOverview } from './overview/VisitorOverview';
 
 export function AccountScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSignedOut = useSession(session => session.status === 'signedOut');
+  const currentUser = useCurrentUser();
+
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Account')} />}>
-      {null}
-    </Screen>
+    <ScrollScreen
+      gap={12}
+      header={
+        <TabHeader
+          title={t('common.tabs.Account')}
+          actions={
+            <IconButton
+              icon="cog-outline"
+              label={t('account.settings.title')}
+              onPress={() => navigation.navigate('AppSettings')}
+            />
+          }
+        />
+      }
+    >
+      {isSignedOut ? (
+        <VisitorOverview />
+      ) : (
+        <LoadableContent loadable={currentUser}>
+          {user => (
+            <>
+              <ProfileSummary user={user} />
+              <AccountNotices user={user} />
+              <AccountMenu user={user} />
+            </>
+          )}
+        </LoadableContent>
+      )}
+    </ScrollScreen>
   );
 }
