@@ -1,4 +1,8 @@
-import { DEV_API_KEY, getLoopbackUrl } from '../environment/ports';
+import {
+  DEV_API_KEY,
+  DEV_PROJECT_ID,
+  getLoopbackUrl,
+} from '../environment/ports';
 import { getPorts } from '../environment/processEnvironment';
 
 async function requestIdToken(
@@ -27,4 +31,16 @@ export function signInWithPassword(email: string, password: string) {
 
 export function signInWithCustomToken(token: string) {
   return requestIdToken('signInWithCustomToken', { token });
+}
+
+/** The Auth emulator lists the links of reset e-mail instead of sending it. */
+export async function listPasswordResetLinks() {
+  const origin = getLoopbackUrl(getPorts().auth);
+  const response = await fetch(
+    `${origin}/emulator/v1/projects/${DEV_PROJECT_ID}/oobCodes`,
+  );
+  const { oobCodes } = (await response.json()) as {
+    oobCodes: { email: string; oobLink: string }[];
+  };
+  return oobCodes;
 }

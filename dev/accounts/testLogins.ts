@@ -28,3 +28,15 @@ export const TEST_LOGINS = {
     description: 'Second back-office staff',
   },
 } as const;
+
+/** One row of the dev panel. */
+export interface PanelLogin {
+  email: string;
+  description: string;
+  /** Absent until MFA setup has issued a secret. */
+  code?: string;
+  isCodeUsed: boolean;
+  /** From the new secret, while the authenticator is being replaced. */
+  replacementCode?: string;
+  passwordResetUrl?: string;
+}

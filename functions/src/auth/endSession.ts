@@ -1,3 +1,4 @@
+import { getDeviceTokenId } from '../../../domain/notifications/notificationId';
 import type { CallHandler } from '../core/serverArea';
 import { deleteDocument, runTransaction } from '../core/transaction';
 
@@ -14,7 +15,11 @@ export const endSession: CallHandler<'endSession'> = async (
     await runTransaction(context, scope => {
       deleteDocument(scope, 'sessions', sessionId);
       if (pushToken) {
-        deleteDocument(scope, 'deviceTokens', `${userId}_${pushToken}`);
+        deleteDocument(
+          scope,
+          'deviceTokens',
+          getDeviceTokenId(userId, pushToken),
+        );
       }
     });
   }

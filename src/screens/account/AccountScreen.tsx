@@ -6,6 +6,7 @@ import { LoadableContent } from '../../components/LoadableContent';
 import { ScrollScreen } from '../../components/Screen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSession } from '../../hooks/useSession';
+import { InboxButton } from '../notifications/InboxButton';
 import { AccountMenu } from './overview/AccountMenu';
 import { AccountNotices } from './overview/AccountNotices';
 import { ProfileSummary } from './overview/ProfileSummary';
@@ -24,11 +25,14 @@ export function AccountScreen() {
         <TabHeader
           title={t('common.tabs.Account')}
           actions={
-            <IconButton
-              icon="cog-outline"
-              label={t('account.settings.title')}
-              onPress={() => navigation.navigate('AppSettings')}
-            />
+            <>
+              {!isSignedOut && <InboxButton />}
+              <IconButton
+                icon="cog-outline"
+                label={t('account.settings.title')}
+                onPress={() => navigation.navigate('AppSettings')}
+              />
+            </>
           }
         />
       }

@@ -5,6 +5,7 @@ import { formatRate } from '../../../domain/format/amounts';
 import { MenuRow } from '../../components/Menu';
 import { getLocalName, useLanguage } from '../../hooks/useLanguage';
 import { useLiveDocument } from '../../hooks/useLiveData';
+import { SupportStatusChip } from '../support/SupportStatusChip';
 
 // The rows that more than one menu shows.
 
@@ -61,6 +62,7 @@ export function SupportRow() {
       icon="headset"
       title={t('account.menu.support')}
       subtitle={t('account.menu.supportHours')}
+      trailing={<SupportStatusChip />}
       onPress={() => navigation.navigate('Support')}
     />
   );

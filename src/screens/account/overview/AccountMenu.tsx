@@ -4,12 +4,15 @@ import type { User } from '../../../../domain/auth/types';
 import { queryActiveAlerts } from '../../../../domain/priceAlerts/queries';
 import { queryAddressBook } from '../../../../domain/transfers/queries';
 import { MenuGroup, MenuRow } from '../../../components/Menu';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useUserQuery } from '../../../hooks/useLiveData';
+import { formatMaskedBankAccount } from '../../../i18n/formatBankAccount';
 import { FeePlanRow, IdentityRow, SecurityRow, SupportRow } from '../menuRows';
 
 export function AccountMenu({ user }: { user: User }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const language = useLanguage();
   const { data: addresses } = useUserQuery(queryAddressBook);
   const { data: alerts } = useUserQuery(queryActiveAlerts);
 
@@ -26,7 +29,9 @@ export function AccountMenu({ user }: { user: User }) {
           icon="bank-outline"
           title={t('account.menu.bankAccount')}
           subtitle={
-            user.bankAccount ? undefined : t('account.menu.noBankAccount')
+            user.bankAccount
+              ? formatMaskedBankAccount(user.bankAccount, language)
+              : t('account.menu.noBankAccount')
           }
           onPress={() => navigation.navigate('BankAccount')}
         />

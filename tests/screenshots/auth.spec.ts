@@ -1,0 +1,86 @@
+import {
+  NEW_LOGIN,
+  confirmAuthenticator,
+  confirmRecoveryCodes,
+  fillField,
+  pasteMfaCode,
+  submitPassword,
+  submitSignUp,
+} from '../support/browser/signInSteps';
+import { test } from './fixtures';
+
+test('welcome', async ({ app, page, t, captureScreen }) => {
+  await app.launch();
+  const strip = page.getByRole('slider');
+  for (const name of ['won', 'markets', 'custody', 'league'] as const) {
+    await captureScreen(
+      `welcome-${name}`,
+      t(`auth.welcome.pages.${name}.message`),
+    );
+    await strip.dragTo(strip, {
+      sourcePosition: { x: 260, y: 80 },
+      targetPosition: { x: 90, y: 80 },
+      steps: 30,
+    });
+  }
+});
+
+test('sign-in', async ({ app, exchange, t, captureScreen }) => {
+  const user = await exchange.createUser({ email: NEW_LOGIN.email });
+  await app.open();
+  await app.navigate('SignIn');
+  await captureScreen('sign-in', t('auth.signIn.tagline'));
+
+  await submitPassword({ app, t }, NEW_LOGIN);
+  await captureScreen('sign-in-refused', t('auth.errors.credentials_wrong'));
+
+  await submitPassword({ app, t }, user);
+  await app.typeOnKeypad('481');
+  await captureScreen('mfa-prompt', t('auth.code.instruction'));
+
+  await pasteMfaCode({ app, t }, '000000');
+  await captureScreen(
+    'mfa-wrong-code',
+    t('auth.errors.mfa_code_wrong', { remainingAttemptCount: 4 }),
+  );
+
+  await exchange.updateDocument('mfaCredentials', user.userId, {
+    attempts: { signIn: { failureCount: 4 }, action: { failureCount: 0 } },
+  });
+  await pasteMfaCode({ app, t }, '000000');
+  await captureScreen('mfa-locked', t('auth.code.lockedTitle'));
+
+  await app.pressControl(t('auth.signIn.useRecoveryCode'));
+  await captureScreen('mfa-recovery', t('auth.recovery.message'));
+});
+
+test('password reset', async ({ app, t, captureScreen }) => {
+  await app.open();
+  await app.navigate('PasswordReset', { email: NEW_LOGIN.email });
+  await captureScreen('password-reset', t('auth.reset.message'));
+
+  await app.pressControl(t('auth.reset.send'));
+  await captureScreen('password-reset-sent', t('auth.reset.sentTitle'));
+});
+
+test('sign-up', async ({ app, t, captureScreen }) => {
+  await app.open();
+  await app.navigate('Consent');
+  await captureScreen('sign-up-consent', t('auth.consent.message'));
+
+  await app.navigate('SignUp');
+  await captureScreen('sign-up', t('auth.signUp.message'));
+
+  await fillField(app, t('auth.password'), 'short');
+  await app.pressControl(t('auth.createAccount'));
+  await captureScreen('sign-up-errors', t('auth.errors.consent_required'));
+
+  await submitSignUp({ app, t });
+  await captureScreen('mfa-setup', t('auth.setup.title'));
+
+  await confirmAuthenticator({ app, t });
+  await captureScreen('mfa-recovery-codes', t('auth.recoveryCodes.title'));
+
+  await confirmRecoveryCodes({ app, t });
+  await captureScreen('account-ready', t('auth.ready.title'));
+});
