@@ -109,9 +109,10 @@ export class TestExchange {
     id: string,
     fields: Partial<DocumentOf<Name>>,
   ) {
-    await getDocumentRef(this.dependencies.firestore, collection, id).update(
-      fields,
-    );
+    await this.dependencies.firestore
+      .collection(collection)
+      .doc(id)
+      .update(fields);
   }
 
   async deleteDocument(collection: CollectionName, id: string) {
