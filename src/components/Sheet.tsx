@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
   SHEET_CLOSE_DURATION_MS,
@@ -12,7 +13,8 @@ import {
  * state in a component inside the sheet, or Hangul composition breaks.
  */
 export function Sheet(props: SheetProps) {
-  const { isOpen } = props;
+  // A sheet hides while another screen covers the one that opened it.
+  const isOpen = useIsFocused() && props.isOpen;
   // While it slides out, the sheet keeps the content that it last showed.
   const [shown, setShown] = useState<SheetProps>();
   const [openCount, setOpenCount] = useState(0);

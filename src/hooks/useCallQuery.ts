@@ -26,6 +26,6 @@ export function useCallQuery<Name extends CallableName>(
   return {
     data: query.data,
     error: query.error ?? undefined,
-    reload: () => query.refetch(),
+    reload: query.refetch,
   };
 }

@@ -34,7 +34,7 @@ export function usePagedData<Item, Cursor>(
   return {
     data: items,
     error: query.error ?? undefined,
-    reload: () => query.refetch(),
+    reload: query.refetch,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
       if (canLoadMore) {

@@ -1,7 +1,10 @@
 import type { ScreenMap } from '../../navigation/screenMap';
+import { MarketDetailScreen } from './MarketDetailScreen';
 
 export type MarketRoutes = {
   MarketDetail: { marketId: string };
 };
 
-export const marketsScreens: ScreenMap<MarketRoutes> = {};
+export const marketsScreens: ScreenMap<MarketRoutes> = {
+  MarketDetail: MarketDetailScreen,
+};

@@ -1,7 +1,10 @@
 import type { ScreenMap } from '../../navigation/screenMap';
+import { OrderReceiptScreen } from './OrderReceiptScreen';
 
 export type OrderRoutes = {
   OrderReceipt: { orderId: string };
 };
 
-export const ordersScreens: ScreenMap<OrderRoutes> = {};
+export const ordersScreens: ScreenMap<OrderRoutes> = {
+  OrderReceipt: OrderReceiptScreen,
+};

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { formatPrice } from '../../../../domain/format/amounts';
+import {
+  subtractAmounts,
+  type DecimalString,
+} from '../../../../domain/money/decimal';
+import type { Market } from '../../../../domain/reference/types';
+import type {
+  BookLevel,
+  OrderBook,
+  Side,
+} from '../../../../domain/trading/types';
+import { EmptyState } from '../../../components/EmptyState';
+import { Column, Row } from '../../../components/Layout';
+import { LoadableContent } from '../../../components/LoadableContent';
+import { useLiveDocument } from '../../../hooks/useLiveData';
+import { useMarketOrders } from '../../orders/useMarketOrders';
+import { BookLevelRow } from './BookLevelRow';
+import { ColumnHeadings } from './ColumnHeadings';
+import { TableSkeleton } from './TableSkeleton';
+
+/**
+ * The quantity of a full-width bar: the largest level, rounded up to a power
+ * of √2 so that most updates leave the other rows unchanged.
+ */
+function getDepthScale({ bids, asks }: OrderBook): number {
+  const maxQty = Math.max(
+    ...[...bids, ...asks].map(level => Number(level.qty)),
+  );
+  return Math.SQRT2 ** Math.ceil(2 * Math.log2(maxQty));
+}
+
+interface OrderBookTableProps {
+  market: Market;
+  onSelectLevel: (levelSide: Side, price: DecimalString) => void;
+}
+
+export function OrderBookTable({ market, onSelectLevel }: OrderBookTableProps) {
+  const { t } = useTranslation();
+  const orderBook = useLiveDocument('orderbook', market.id);
+  const ownOrders = useMarketOrders(market.id).data ?? [];
+  const ownPrices = new Set(
+    ownOrders
+      .filter(order => order.bookPriority !== undefined)
+      .map(order => order.price),
+  );
+
+  const renderSide = (side: Side, levels: BookLevel[], depthScale: number) => (
+    <Column fill>
+      {levels.map(level => (
+        <BookLevelRow
+          key={level.price}
+          {...level}
+          side={side}
+          tickSize={market.tickSize}
+          depthPercent={Math.ceil((100 * Number(level.qty)) / depthScale)}
+          hasOwnOrder={ownPrices.has(level.price)}
+          onSelect={onSelectLevel}
+        />
+      ))}
+    </Column>
+  );
+
+  function renderBook(book: OrderBook | null) {
+    if (!book || book.bids.length + book.asks.length === 0) {
+      return (
+        <EmptyState
+          icon="book-open-outline"
+          title={t('markets.book.emptyTitle')}
+          message={t('markets.book.emptyMessage')}
+        />
+      );
+    }
+    const [bestBid] = book.bids;
+    const [bestAsk] = book.asks;
+    const spread =
+      bestBid &&
+      bestAsk &&
+      formatPrice(
+        subtractAmounts(bestAsk.price, bestBid.price),
+        market.tickSize,
+      );
+    const depthScale = getDepthScale(book);
+    return (
+      <>
+        <ColumnHeadings
+          left={t('markets.book.bid', { symbol: market.base })}
+          centre={t('markets.book.spread', { spread: spread ?? '–' })}
+          right={t('markets.book.ask', { symbol: market.base })}
+        />
+        <Row gap={2} align="flex-start">
+          {renderSide('buy', book.bids, depthScale)}
+          {renderSide('sell', book.asks, depthScale)}
+        </Row>
+      </>
+    );
+  }
+
+  return (
+    <LoadableContent loadable={orderBook} skeleton={<TableSkeleton />}>
+      {renderBook}
+    </LoadableContent>
+  );
+}

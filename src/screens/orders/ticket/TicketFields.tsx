@@ -1,0 +1,124 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatAssetAmount } from '../../../../domain/format/amounts';
+import { calculateMinQty } from '../../../../domain/trading/ticket/ticketSizes';
+import { AppText } from '../../../components/AppText';
+import { IconDisc } from '../../../components/IconDisc';
+import { Row } from '../../../components/Layout';
+import { TextButton } from '../../../components/TextButton';
+import { Touchable } from '../../../components/Touchable';
+import { AmountField } from './AmountField';
+import { describeTicketProblem } from './describeTicketProblem';
+import type { TicketProblem } from './findTicketProblem';
+import { getFieldSymbol, isSizeField, type TicketField } from './ticketDraft';
+import type { FieldEditor } from './useFieldEditor';
+import type { OrderForm } from './useOrderForm';
+
+const STEP_ICONS = { down: 'minus', up: 'plus' } as const;
+
+function MinimumQtyButton({ form }: { form: OrderForm }) {
+  const { t } = useTranslation();
+  const { market } = form.context;
+  const lowestPrice = form.terms?.stopLimitPrice ?? form.limitPrice;
+  if (!lowestPrice) {
+    return null;
+  }
+  const qty = calculateMinQty(lowestPrice, market);
+  return (
+    <TextButton
+      size={13}
+      label={t('ticket.useMinimum', {
+        qty: formatAssetAmount(qty, market.base),
+      })}
+      onPress={() => form.setText('qty', qty)}
+    />
+  );
+}
+
+interface TicketFieldsProps {
+  form: OrderForm;
+  editor: FieldEditor;
+  problem: TicketProblem | undefined;
+  isEditing: boolean;
+  onFocus: (field: TicketField) => void;
+}
+
+export function TicketFields({
+  form,
+  editor,
+  problem,
+  isEditing,
+  onFocus,
+}: TicketFieldsProps) {
+  const { t } = useTranslation();
+
+  function getLabel(field: TicketField) {
+    const isTakeProfit = field === 'price' && form.orderType === 'oco';
+    return t(`ticket.fields.${isTakeProfit ? 'takeProfitPrice' : field}`);
+  }
+
+  function getErrorMessage(field: TicketField) {
+    if (field === editor.activeField && editor.pasteError) {
+      return editor.pasteError;
+    }
+    return problem?.field === field
+      ? describeTicketProblem(t, problem, form)
+      : undefined;
+  }
+
+  return form.fields.map(field => {
+    const label = getLabel(field);
+    const errorMessage = getErrorMessage(field);
+    return (
+      <Fragment key={field}>
+        <AmountField
+          label={label}
+          text={form.texts[field] ?? ''}
+          symbol={getFieldSymbol(field, form.context.market)}
+          isActive={isEditing && field === editor.activeField}
+          isTextSelected={editor.isTextSelected}
+          isInvalid={errorMessage !== undefined}
+          onFocus={() => onFocus(field)}
+          onPaste={() => editor.pasteInto(field)}
+        >
+          {!isSizeField(field) &&
+            (['down', 'up'] as const).map(direction => (
+              <Touchable
+                key={direction}
+                aria-label={t(`ticket.step.${direction}`, { label })}
+                hitSlop={3}
+                onPress={() => form.stepField(field, direction)}
+                style={styles.stepper}
+              >
+                <IconDisc
+                  name={STEP_ICONS[direction]}
+                  size={34}
+                  shape="square"
+                />
+              </Touchable>
+            ))}
+        </AmountField>
+        {errorMessage !== undefined && (
+          <Row gap={8} justify="space-between" style={styles.message}>
+            <AppText role="alert" size={13} color="error">
+              {errorMessage}
+            </AppText>
+            {problem?.reason === 'order_below_minimum' &&
+              !editor.pasteError && (
+                <Row style={styles.minimumButton}>
+                  <MinimumQtyButton form={form} />
+                </Row>
+              )}
+          </Row>
+        )}
+      </Fragment>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  stepper: { padding: 2 },
+  message: { paddingHorizontal: 4 },
+  minimumButton: { marginVertical: -8 },
+});

@@ -1,0 +1,125 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ChoiceChip } from '../../../components/ChoiceChip';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Keypad } from '../../../components/Keypad';
+import { Column, Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { SheetBody } from '../../../components/SheetPanel';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
+import type { TicketField } from './ticketDraft';
+import { TicketFields } from './TicketFields';
+import { TicketHeader } from './TicketHeader';
+import { TicketHint } from './TicketHint';
+import { TicketSummary } from './TicketSummary';
+import { useFieldEditor } from './useFieldEditor';
+import type { OrderForm } from './useOrderForm';
+import { useTradingBlock } from './useTradingBlock';
+
+const PERCENTAGES = [10, 25, 50, 100];
+
+interface TicketFormProps {
+  form: OrderForm;
+  isSubmitting: boolean;
+  error: unknown;
+  onConfirm: () => void;
+}
+
+export function TicketForm({
+  form,
+  isSubmitting,
+  error,
+  onConfirm,
+}: TicketFormProps) {
+  const { t } = useTranslation();
+  const editor = useFieldEditor(form);
+  const block = useTradingBlock(form.context.market);
+  // A short screen fits the keypad or the summary, so it shows them in turn.
+  const isCompact = useIsCompactScreen();
+  const [isReviewing, setIsReviewing] = useState(false);
+  const isSummaryShown = !isCompact || isReviewing;
+  // Missing funds are not the obstacle of someone who cannot trade yet.
+  const problem =
+    block && form.problem?.reason === 'insufficient_funds'
+      ? undefined
+      : form.problem;
+  const isValid = form.terms !== undefined && !form.problem;
+
+  function focusField(field: TicketField) {
+    editor.focusField(field);
+    setIsReviewing(false);
+  }
+
+  const submitButton = isSummaryShown ? (
+    <Button
+      variant={form.side}
+      label={t(
+        form.context.replacedOrder
+          ? 'ticket.confirmAmend'
+          : `ticket.confirm.${form.side}`,
+      )}
+      disabled={!isValid && !isSubmitting}
+      isLoading={isSubmitting}
+      onPress={onConfirm}
+    />
+  ) : (
+    <Button
+      label={t('ticket.review')}
+      disabled={!isValid}
+      onPress={() => setIsReviewing(true)}
+    />
+  );
+
+  return (
+    <SheetBody
+      footer={
+        <>
+          {!isReviewing && (
+            <Keypad
+              disabled={isSubmitting}
+              onKeyPress={editor.enterKeys}
+              onDelete={editor.deleteDigit}
+              onClear={editor.clearText}
+              auxiliaryKey={
+                editor.acceptsDecimals
+                  ? undefined
+                  : { label: '000', onPress: () => editor.enterKeys('000') }
+              }
+            />
+          )}
+          {isSummaryShown && <TicketSummary form={form} />}
+          <ErrorNotice error={error} />
+          {block && !isSubmitting ? <Notice {...block} /> : submitButton}
+        </>
+      }
+    >
+      <Column
+        gap={isCompact ? 4 : 8}
+        style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}
+      >
+        <TicketHeader form={form} />
+        {/* While it is sent, the order's own lock would show as missing funds. */}
+        <TicketFields
+          form={form}
+          editor={editor}
+          problem={isSubmitting ? undefined : problem}
+          isEditing={!isReviewing}
+          onFocus={focusField}
+        />
+        {!problem && <TicketHint form={form} />}
+        <Row gap={isCompact ? 4 : 8}>
+          {PERCENTAGES.map(percent => (
+            <ChoiceChip
+              key={percent}
+              fill
+              label={percent === 100 ? t('ticket.max') : `${percent}%`}
+              disabled={!form.limitPrice || form.availableAmount === '0'}
+              onPress={() => form.applyPercent(percent)}
+            />
+          ))}
+        </Row>
+      </Column>
+    </SheetBody>
+  );
+}
