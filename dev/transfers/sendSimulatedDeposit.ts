@@ -2,7 +2,6 @@ import type { User } from '../../domain/auth/types';
 import { RefusalError } from '../../domain/core/RefusalError';
 import { parseAmountInput } from '../../domain/money/amountInput';
 import { KRW } from '../../domain/reference/types';
-import { queryUserByEmail } from '../../domain/transfers/queries';
 import type { TransferEventInput } from '../../domain/transfers/transferEvent';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { readQuery, requireDocument } from '../../functions/src/core/firestore';
@@ -57,7 +56,10 @@ export async function sendSimulatedDeposit(
     throw new RefusalError(error);
   }
   const email = request.email.trim().toLowerCase();
-  const [user] = await readQuery(dependencies, queryUserByEmail(email));
+  const [user] = await readQuery(dependencies, {
+    collection: 'users',
+    filters: [['email', '==', email]],
+  });
   if (user?.kycState !== 'approved') {
     throw new RefusalError('deposit_customer_unavailable');
   }

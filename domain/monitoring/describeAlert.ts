@@ -67,7 +67,7 @@ export function describeAlert(condition: AlertCondition): AlertDescription {
         details: [
           `${formatAssetAmount(condition.amount, condition.symbol)}, payout ${condition.recordId}`,
         ],
-        nextStep: 'Find the cause, then retry it under Deposits, Returned.',
+        nextStep: 'Find the cause, then retry it under Unmatched deposits.',
       };
   }
 }

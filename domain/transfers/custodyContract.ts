@@ -6,7 +6,7 @@ import {
   emptyRequestSchema,
   idempotencyKeySchema,
 } from '../core/schemas';
-import type { Asset, Market } from '../reference/types';
+import type { Market } from '../reference/types';
 import { pageRequestSchema, staffReasonSchema } from '../staff/schemas';
 import type { StaffPage, WithCustomer } from '../staff/types';
 import { MAX_IMPORTED_ADDRESSES, type AddressPoolLevel } from './addressPool';
@@ -15,6 +15,7 @@ import type {
   CustodyHolding,
   DepositProposal,
   DepositRoute,
+  ListedAsset,
   Payout,
   PoolAddress,
   UnmatchedDeposit,
@@ -142,7 +143,8 @@ export const custodyContract = {
     ).returns<EmptyResponse>(),
 
     getListings: defineCallable('staff', emptyRequestSchema).returns<{
-      listings: { asset: Asset; market?: Market; pause?: WithdrawalPause }[];
+      assets: ListedAsset[];
+      markets: Market[];
     }>(),
     updateAssetSettings: defineCallable(
       'staff',
@@ -175,13 +177,15 @@ export const custodyContract = {
     'confirmations_out_of_range',
     'customer_frozen',
     'deposit_already_recorded',
+    'deposit_customer_required',
     'deposit_customer_unavailable',
     'deposit_of_other_customer',
+    'output_index_invalid',
     'payout_not_claimed',
     'payout_unavailable',
     'second_approver_required',
     'sender_account_malformed',
-    'sender_bank_required',
+    'several_addresses_on_line',
     'signature_invalid',
     'transfer_report_conflict',
     'tx_hash_malformed',

@@ -1,6 +1,6 @@
 import type { DecimalString } from '../money/decimal';
 import type { BankAccount } from '../reference/banks';
-import type { Network } from '../reference/types';
+import type { Asset, Network } from '../reference/types';
 import type { EpochMs } from '../time/duration';
 import type { DepositReport } from './depositReport';
 import type { CoinDestination, DestinationOwner } from './types';
@@ -93,3 +93,5 @@ export interface WithdrawalPause {
   cause: 'reconciliation' | 'staff';
   pausedAt: EpochMs;
 }
+
+export type ListedAsset = Asset & { pause?: WithdrawalPause };

@@ -21,8 +21,10 @@ const bankTransactionIdSchema = z
   .trim()
   .regex(/^[\w.:-]{1,64}$/, 'bank_transaction_id_malformed');
 
-export function getTransactionIdSchema(symbol: string) {
-  return symbol === KRW ? bankTransactionIdSchema : txHashSchema;
+export function getPayoutReceiptSchema(symbol: string) {
+  return z.object({
+    transactionId: symbol === KRW ? bankTransactionIdSchema : txHashSchema,
+  });
 }
 
 export const wholeAmountSchema = positiveDecimalSchema.refine(
@@ -32,7 +34,7 @@ export const wholeAmountSchema = positiveDecimalSchema.refine(
 
 /** Any bank can send won, so this accepts more than identity verification. */
 const senderAccountSchema = z.strictObject({
-  bankCode: z.string().regex(/^\d{3}$/, 'sender_bank_required'),
+  bankCode: z.string().regex(/^\d{3}$/, 'bank_required'),
   accountNumber: z
     .string()
     .max(64)
@@ -53,7 +55,7 @@ export const coinDepositSchema = z.strictObject({
   type: z.literal('coin_deposit'),
   symbol: assetSymbolSchema,
   txHash: txHashSchema,
-  outputIndex: z.int().min(0).max(MAX_OUTPUT_INDEX),
+  outputIndex: z.int('output_index_invalid').min(0).max(MAX_OUTPUT_INDEX),
   amount: positiveDecimalSchema,
   address: addressTextSchema,
   memo: memoTextSchema.optional(),

@@ -169,7 +169,3 @@ export function queryExchangeBalances(): QuerySpec<'balances'> {
     orderBy: [['userId', 'asc']],
   };
 }
-
-export function queryUserByEmail(email: string): QuerySpec<'users'> {
-  return { collection: 'users', filters: [['email', '==', email]], limit: 1 };
-}

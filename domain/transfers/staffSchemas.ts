@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { emailSchema } from '../auth/schemas';
 import {
   assetSymbolSchema,
   decimalStringSchema,
@@ -18,7 +17,7 @@ import {
 export const MAX_REQUIRED_CONFIRMATIONS = 1000;
 
 export const depositCreditSchema = z.strictObject({
-  email: emailSchema,
+  userId: z.string().min(1, 'deposit_customer_required').pipe(documentIdSchema),
   deposit: depositReportSchema,
   note: staffReasonSchema,
 });

@@ -21,9 +21,9 @@ beforeAll(async () => {
 
 afterAll(() => exchange.stop());
 
-function proposeCredit({ email }: { email: string }, deposit: DepositReport) {
+function proposeCredit({ userId }: { userId: string }, deposit: DepositReport) {
   return exchange.staff.call('proposeDepositCredit', {
-    email,
+    userId,
     deposit,
     note: 'Statement line 4',
     idempotencyKey: randomUUID(),

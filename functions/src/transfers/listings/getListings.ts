@@ -13,9 +13,9 @@ export const getListings: CallHandler<'getListings'> = async (_, context) => {
     readQuery(context, queryWithdrawalPauses()),
   ]);
   return {
-    listings: assets.map(asset => ({
-      asset,
-      market: markets.find(market => market.base === asset.symbol),
+    markets,
+    assets: assets.map(asset => ({
+      ...asset,
       pause: pauses.find(pause => pause.id === asset.symbol),
     })),
   };

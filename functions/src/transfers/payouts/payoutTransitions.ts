@@ -1,11 +1,10 @@
-import * as z from 'zod';
 import { RefusalError } from '../../../../domain/core/RefusalError';
 import { KRW } from '../../../../domain/reference/types';
 import type {
   Payout,
   PayoutClaimant,
 } from '../../../../domain/transfers/custodyTypes';
-import { getTransactionIdSchema } from '../../../../domain/transfers/depositReport';
+import { getPayoutReceiptSchema } from '../../../../domain/transfers/depositReport';
 import { createWithdrawalSettlementEntry } from '../../../../domain/transfers/transferEntries';
 import {
   completeTransfer,
@@ -57,7 +56,7 @@ export async function markPayoutSent(
   transactionIdText: string,
 ): Promise<Payout> {
   const { transactionId } = parseRequest(
-    z.object({ transactionId: getTransactionIdSchema(payout.symbol) }),
+    getPayoutReceiptSchema(payout.symbol),
     { transactionId: transactionIdText },
   );
   if (payout.kind === 'withdrawal') {

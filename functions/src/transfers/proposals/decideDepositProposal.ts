@@ -2,7 +2,7 @@ import { RefusalError } from '../../../../domain/core/RefusalError';
 import type { DepositProposal } from '../../../../domain/transfers/custodyTypes';
 import { createDepositTransfer } from '../../../../domain/transfers/depositTransfer';
 import type { SessionCaller } from '../../core/authorizeCaller';
-import { readDocument, requireDocument } from '../../core/firestore';
+import { requireDocument } from '../../core/firestore';
 import type { CallHandler } from '../../core/serverArea';
 import {
   runTransaction,
@@ -35,7 +35,7 @@ async function executeProposal(
       scope,
       approver,
       deposit,
-      await readDocument(scope, 'users', resolution.userId),
+      resolution.userId,
     );
     const ids = { id: depositId, userId: user.id };
     await (deposit.type === 'bank_deposit'

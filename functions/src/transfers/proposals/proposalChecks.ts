@@ -1,7 +1,9 @@
 import { RefusalError } from '../../../../domain/core/RefusalError';
 import type { DepositProposal } from '../../../../domain/transfers/custodyTypes';
-import type { DepositReport } from '../../../../domain/transfers/depositReport';
-import { getDepositSymbol } from '../../../../domain/transfers/depositReport';
+import {
+  getDepositSymbol,
+  type DepositReport,
+} from '../../../../domain/transfers/depositReport';
 import { canReceiveDeposits } from '../../../../domain/transfers/depositTransfer';
 import { formatAssetAmount } from '../../../../domain/format/amounts';
 import type { StaffAction } from '../../../../domain/staff/types';
@@ -35,17 +37,18 @@ export async function requireCreditRecipient(
   scope: ReadScope,
   staff: SessionCaller,
   deposit: DepositReport,
-  user: User | undefined,
+  userId: string,
 ): Promise<User> {
-  assertNotOwnAccount(staff, user?.id);
-  if (!user || !canReceiveDeposits(user)) {
-    throw new RefusalError('deposit_customer_unavailable', { field: 'email' });
+  assertNotOwnAccount(staff, userId);
+  const user = await requireDocument(scope, 'users', userId);
+  if (!canReceiveDeposits(user)) {
+    throw new RefusalError('deposit_customer_unavailable', { field: 'userId' });
   }
   if (deposit.type === 'coin_deposit') {
     const asset = await requireDocument(scope, 'assets', deposit.symbol);
     const ownerId = await findCoinRecipientId(scope, deposit, asset);
     if (ownerId !== undefined && ownerId !== user.id) {
-      throw new RefusalError('deposit_of_other_customer', { field: 'email' });
+      throw new RefusalError('deposit_of_other_customer', { field: 'userId' });
     }
   }
   return user;

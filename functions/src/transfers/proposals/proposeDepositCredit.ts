@@ -1,11 +1,6 @@
 import { RefusalError } from '../../../../domain/core/RefusalError';
 import type { DepositReport } from '../../../../domain/transfers/depositReport';
-import { queryUserByEmail } from '../../../../domain/transfers/queries';
-import {
-  readQuery,
-  requireDocument,
-  type ReadScope,
-} from '../../core/firestore';
+import { requireDocument, type ReadScope } from '../../core/firestore';
 import type { CallHandler } from '../../core/serverArea';
 import { normalizeCoinDeposit } from '../deposits/depositRecords';
 import { createProposal } from './createProposal';
@@ -30,12 +25,11 @@ export const proposeDepositCredit: CallHandler<'proposeDepositCredit'> = (
 ) =>
   createProposal(context, request, async scope => {
     const deposit = await normalizeDeposit(scope, request.deposit);
-    const [customer] = await readQuery(scope, queryUserByEmail(request.email));
     const { id: userId, email: userEmail } = await requireCreditRecipient(
       scope,
       context.caller,
       deposit,
-      customer,
+      request.userId,
     );
     return { deposit, resolution: { type: 'credit', userId, userEmail } };
   });

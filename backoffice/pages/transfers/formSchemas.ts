@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { parseAmountInput } from '../../../domain/money/amountInput';
+
+// These read a field's text. A form pipes the result into the request's schema.
+
+export function createAmountTextSchema(symbol: string) {
+  return z.string().transform((text, context) => {
+    const { amount, error } = parseAmountInput(text, symbol);
+    if (error) {
+      context.addIssue(error);
+      return z.NEVER;
+    }
+    return amount;
+  });
+}
+
+/** Gives NaN for anything but digits, which the request's schema refuses. */
+export const integerTextSchema = z
+  .string()
+  .transform(text => (/^\d+$/.test(text.trim()) ? Number(text) : NaN));

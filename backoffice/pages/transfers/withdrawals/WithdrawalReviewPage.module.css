@@ -1,0 +1,5 @@
+.reasons {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+}
