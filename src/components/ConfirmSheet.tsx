@@ -51,7 +51,7 @@ export function ConfirmSheet({
         </>
       }
     >
-      <AppText size={16} color="textMuted">
+      <AppText size={16} color="textMuted" style={{ paddingBottom: 8 }}>
         {message}
       </AppText>
       {children}

@@ -125,7 +125,7 @@ export function Keypad({
 const useStyles = createThemedStyles(({ colors }) => ({
   key: {
     flex: 1,
-    height: 48,
+    height: 46,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

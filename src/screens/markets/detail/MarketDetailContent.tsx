@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { DecimalString } from '../../../../domain/money/decimal';
 import type { Market } from '../../../../domain/reference/types';
-import { BOOK_LEVEL_COUNT } from '../../../../domain/trading/limits';
 import type { Side } from '../../../../domain/trading/types';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useStores } from '../../../hooks/useStores';
-import { PAGE_MARGIN } from '../../../theme/tokens';
+import { PAGE_MARGIN, size } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
 import {
   createAmendRequest,
@@ -16,13 +15,13 @@ import {
 } from '../../orders/ticket/ticketRequest';
 import { useMarketOrders } from '../../orders/useMarketOrders';
 import { MarketChart } from '../chart/MarketChart';
-import { BOOK_ROW_HEIGHT } from './BookLevelRow';
 import { MarketOrderList } from './MarketOrderList';
 import { OrderBookTable } from './OrderBookTable';
 import { CompactPrice, PriceSummary } from './PriceSummary';
 import { RecentTradeTable } from './RecentTradeTable';
 
 const PINNED_PRICE_HEIGHT = 32;
+const PINNED_HEIGHT = PINNED_PRICE_HEIGHT + size.touchTarget;
 
 interface MarketDetailContentProps {
   market: Market;
@@ -38,6 +37,7 @@ export function MarketDetailContent({
   const refreshControl = useRefreshControl(useStores().marketData.reconnect);
   const orders = useMarketOrders(market.id);
   const [tab, setTab] = useState<'book' | 'trades' | 'orders'>('book');
+  const [viewportHeight, setViewportHeight] = useState(PINNED_HEIGHT);
   const [tabsOffset, setTabsOffset] = useState(Infinity);
   const [areTabsPinned, setAreTabsPinned] = useState(false);
 
@@ -71,6 +71,9 @@ export function MarketDetailContent({
     <View style={styles.container}>
       <ScrollView
         refreshControl={refreshControl}
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setAreTabsPinned(
@@ -88,7 +91,13 @@ export function MarketDetailContent({
         >
           {tabs}
         </View>
-        <View style={styles.table}>
+        {/* Fills the page, so that switching tabs leaves them pinned. */}
+        <View
+          style={[
+            styles.table,
+            { minHeight: viewportHeight - PINNED_HEIGHT + 1 },
+          ]}
+        >
           {tab === 'book' && (
             <OrderBookTable market={market} onSelectLevel={openTicketAtLevel} />
           )}
@@ -116,11 +125,9 @@ export function MarketDetailContent({
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, borderBottomWidth: 1, borderColor: colors.border },
   summary: { paddingHorizontal: PAGE_MARGIN, paddingBottom: 12 },
-  // As tall as a full book, so that switching tabs does not move the page.
   table: {
-    minHeight: (BOOK_LEVEL_COUNT + 2) * BOOK_ROW_HEIGHT,
     paddingHorizontal: PAGE_MARGIN,
-    paddingBottom: 12,
+    paddingBottom: 4,
   },
   pinnedTabs: {
     position: 'absolute',

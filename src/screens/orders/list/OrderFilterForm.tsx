@@ -95,10 +95,11 @@ export function OrderFilterForm({
           <AppText size={13} weight={600} color="textMuted">
             {t('orders.filter.period')}
           </AppText>
-          <Row wrap gap={8}>
+          <Row gap={4}>
             {PERIODS.map(period => (
               <ChoiceChip
                 key={period}
+                fill
                 label={t(`orders.filter.periods.${period}`)}
                 isSelected={period === findPeriod(filter, now)}
                 onPress={() => updateFilter(getPeriodRange(period, now))}

@@ -82,7 +82,7 @@ export function AmountField({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: {
-    minHeight: 50,
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: 6,

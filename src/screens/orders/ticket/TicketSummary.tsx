@@ -74,7 +74,7 @@ export function TicketSummary({
   });
 
   return (
-    <Column gap={4}>
+    <Column gap={4} style={styles.summary}>
       <Row gap={4}>
         <Estimate
           align="flex-start"
@@ -137,4 +137,7 @@ export function TicketSummary({
   );
 }
 
-const styles = StyleSheet.create({ feeRow: { minHeight: 24 } });
+const styles = StyleSheet.create({
+  summary: { paddingVertical: 4 },
+  feeRow: { minHeight: 24 },
+});
