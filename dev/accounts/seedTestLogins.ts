@@ -10,10 +10,12 @@ export async function seedTestLogins(
   dependencies: ServerDependencies,
 ): Promise<void> {
   const createdAt = dependencies.clock.now() - ACCOUNT_AGE_MS;
+  // Backdates the deposits too, so that they precede the sample trades.
+  const clock = { now: () => createdAt };
   const seedLogin = (
     { id, email }: { id: string; email: string },
     options: AccountOptions,
-  ) => createAccount(dependencies, { id, email, createdAt, ...options });
+  ) => createAccount({ ...dependencies, clock }, { id, email, ...options });
 
   await seedLogin(TEST_LOGINS.trader, {
     legalName: 'Test Trader',

@@ -50,7 +50,8 @@ test('sign-in', async ({ app, exchange, t, captureScreen }) => {
   await pasteMfaCode({ app, t }, '000000');
   await captureScreen('mfa-locked', t('auth.code.lockedTitle'));
 
-  await app.pressControl(t('auth.signIn.useRecoveryCode'));
+  await app.pressControl(t('common.close'));
+  await app.navigate('MfaRecovery');
   await captureScreen('mfa-recovery', t('auth.recovery.message'));
 });
 

@@ -5,8 +5,10 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Column } from '../Layout';
+import type { LabelledAction } from '../Notice';
 import { Sheet } from '../Sheet';
 import { SheetBody } from '../SheetPanel';
+import { TextButton } from '../TextButton';
 import { CodeKeypad } from './CodeKeypad';
 import { MfaLockoutNotice } from './MfaLockoutNotice';
 import { useCodeEntry } from './useCodeEntry';
@@ -21,6 +23,8 @@ interface MfaCodeFormProps {
   onClose: () => void;
   /** For sign-in. A signed-in user's lockout is read from the user document. */
   lockedUntil?: EpochMs;
+  /** A link below the keypad. */
+  alternativeAction?: LabelledAction;
   /** A summary of what the code confirms. */
   children?: ReactNode;
 }
@@ -31,6 +35,7 @@ function MfaCodeForm({
   onSubmit,
   onClose,
   lockedUntil,
+  alternativeAction,
   children,
 }: MfaCodeFormProps) {
   const { t } = useTranslation();
@@ -46,7 +51,10 @@ function MfaCodeForm({
     <SheetBody
       footer={
         countdown === undefined ? (
-          <CodeKeypad entry={entry} />
+          <>
+            <CodeKeypad entry={entry} />
+            {alternativeAction && <TextButton {...alternativeAction} />}
+          </>
         ) : (
           <>
             <MfaLockoutNotice countdown={countdown} />

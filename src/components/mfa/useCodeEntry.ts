@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MFA_CODE_LENGTH, mfaCodeSchema } from '../../../domain/auth/schemas';
 import type { ErrorCode } from '../../../domain/contract';
 import {
@@ -7,6 +8,8 @@ import {
   toRefusalError,
 } from '../../../domain/core/RefusalError';
 import { useServices } from '../../hooks/useServices';
+import { translateError } from '../../i18n/translateError';
+import { showToast } from '../ToastHost';
 
 /** The server may not have seen the code, so it is kept for a retry. */
 const RETRYABLE_ERROR_CODES: ErrorCode[] = [
@@ -18,9 +21,18 @@ const RETRYABLE_ERROR_CODES: ErrorCode[] = [
 
 /** Collects a code, and submits it on its last digit. */
 export function useCodeEntry(onSubmit: (code: string) => Promise<unknown>) {
+  const { t } = useTranslation();
   const { clipboard, haptics } = useServices();
   const [code, setCode] = useState('');
   const [refusal, setRefusal] = useState<RefusalError>();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const submission = useMutation({
     mutationFn: (completeCode: string) => onSubmit(completeCode),
@@ -28,6 +40,10 @@ export function useCodeEntry(onSubmit: (code: string) => Promise<unknown>) {
     onError(error) {
       const nextRefusal = toRefusalError(error);
       haptics.playFeedback('error');
+      if (!isMounted.current) {
+        // The user closed the sheet before the answer came.
+        showToast({ tone: 'error', title: translateError(t, nextRefusal) });
+      }
       setRefusal(nextRefusal);
       if (!RETRYABLE_ERROR_CODES.includes(nextRefusal.code)) {
         setCode('');

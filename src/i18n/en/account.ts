@@ -66,7 +66,7 @@ export const account = {
   },
   security: {
     title: 'Security',
-    summaryComplete: 'Fully protected',
+    summaryComplete: 'Well protected',
     summaryIncomplete: 'Add more protection',
     progress: '{{enabledCount}} of {{totalCount}} protections are on',
 
@@ -86,7 +86,7 @@ export const account = {
   replaceMfa: {
     title: 'Replace authenticator',
     subtitle: '2-step verification is always on',
-    heading: 'Moving to a new phone or app?',
+    heading: 'Moving to a new phone?',
     message: 'Your current authenticator works until you confirm the new one.',
     steps: {
       confirm: {
@@ -130,7 +130,7 @@ export const account = {
   },
   history: {
     title: 'Sign-in history',
-    subtitle: 'Every attempt that got past your password',
+    subtitle: 'Sign-ins and wrong codes',
     intro: 'Each of these had your password. If one wasn’t you, change it now.',
     results: {
       signed_in: 'Signed in',

@@ -101,7 +101,7 @@ export const auth = {
   },
   setup: {
     header: '2-step verification',
-    title: 'Add Naru to your authenticator app',
+    title: 'Set up your authenticator',
     message:
       'Scan the code with an app such as Google Authenticator, or enter the key by hand.',
     qrLabel: 'QR code of your setup key',
@@ -126,16 +126,17 @@ export const auth = {
   },
   recovery: {
     title: 'Use a recovery code',
-    message:
-      'Enter one of the codes you saved when you set up 2-step verification.',
+    message: 'Enter one of the ten codes you saved.',
     field: 'Recovery code',
     effects:
       'You’ll set up a new authenticator. Every device is signed out and withdrawals pause for 24 hours.',
   },
   ready: {
     title: 'Your account is ready',
-    message:
-      'Verify your identity to deposit and trade. Have your ID and bank account number at hand.',
+    message: 'One more step and you can deposit and trade.',
+    accountStep: 'Account created',
+    mfaStep: '2-step verification on',
+    identityHint: 'Have your ID and bank account ready',
     verify: 'Verify identity',
     later: 'Maybe later',
   },

@@ -134,8 +134,10 @@ export const auth: typeof english = {
   },
   ready: {
     title: '가입을 마쳤어요',
-    message:
-      '본인 인증을 하면 입금과 거래를 시작할 수 있어요. 신분증과 계좌번호를 준비해 주세요.',
+    message: '한 단계만 더 하면 입금과 거래를 할 수 있어요.',
+    accountStep: '계정 생성 완료',
+    mfaStep: '2단계 인증 등록 완료',
+    identityHint: '신분증과 계좌번호를 준비해 주세요',
     verify: '본인 인증하기',
     later: '나중에 하기',
   },

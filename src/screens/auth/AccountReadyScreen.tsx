@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { Column } from '../../components/Layout';
+import { MenuGroup, MenuRow } from '../../components/Menu';
 import { ScrollScreen } from '../../components/Screen';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { IconHeading } from './IconHeading';
 
 export function AccountReadyScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const doneIcon = <Icon name="check-circle" color="success" />;
   return (
     <ScrollScreen
       footer={
@@ -23,12 +27,31 @@ export function AccountReadyScreen() {
         </>
       }
     >
-      <EmptyState
-        icon="shield-check"
-        tone="success"
-        title={t('auth.ready.title')}
-        message={t('auth.ready.message')}
-      />
+      <Column fill justify="center" gap={32}>
+        <IconHeading
+          icon="party-popper"
+          title={t('auth.ready.title')}
+          message={t('auth.ready.message')}
+        />
+        <MenuGroup>
+          <MenuRow
+            icon="account-outline"
+            title={t('auth.ready.accountStep')}
+            trailing={doneIcon}
+          />
+          <MenuRow
+            icon="shield-check-outline"
+            title={t('auth.ready.mfaStep')}
+            trailing={doneIcon}
+          />
+          <MenuRow
+            icon="card-account-details-outline"
+            title={t('account.identity.title')}
+            subtitle={t('auth.ready.identityHint')}
+            trailing={<Icon name="circle-outline" color="disabled" />}
+          />
+        </MenuGroup>
+      </Column>
     </ScrollScreen>
   );
 }

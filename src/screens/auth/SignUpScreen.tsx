@@ -13,7 +13,7 @@ import { AuthLayout } from './AuthLayout';
 import { ConsentField } from './fields/ConsentField';
 import { EmailField } from './fields/EmailField';
 import { NewPasswordFields } from './fields/NewPasswordFields';
-import { PageHeading } from './PageHeading';
+import { IconHeading } from './IconHeading';
 import { useCredentialMutation } from './useCredentialMutation';
 
 function useSignUp() {
@@ -67,8 +67,8 @@ export function SignUpScreen() {
     <FormProvider {...form}>
       <AuthLayout
         heading={
-          <PageHeading
-            isCentered
+          <IconHeading
+            icon="account-plus-outline"
             title={t('auth.signUp.title')}
             message={t('auth.signUp.message')}
           />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { EpochMs } from '../../../../domain/time/duration';
 import { MfaCodeSheet } from '../../../components/mfa/MfaCodeSheet';
-import { TextButton } from '../../../components/TextButton';
 import { useLeaveSignIn } from '../useLeaveSignIn';
 import { useOpenSession } from '../useOpenSession';
 
@@ -34,13 +33,10 @@ export function SignInCodeSheet(props: SignInCodeSheetProps) {
       {...props}
       title={t('auth.signIn.codeTitle')}
       onSubmit={submitCode}
-    >
-      <TextButton
-        label={t('auth.signIn.useRecoveryCode')}
-        size={13}
-        trailingIcon="chevron-right"
-        onPress={openRecovery}
-      />
-    </MfaCodeSheet>
+      alternativeAction={{
+        label: t('auth.signIn.useRecoveryCode'),
+        onPress: openRecovery,
+      }}
+    />
   );
 }

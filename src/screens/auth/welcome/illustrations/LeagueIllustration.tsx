@@ -10,7 +10,7 @@ const STARS: Star[] = [
   [200, 176, 5],
   [64, 72, 4],
 ];
-const RAY_ANGLES = [0, 30, 60, 90, 120, 150];
+const HALO_RADII = [74, 98, 126];
 
 function Trophy() {
   return (
@@ -73,16 +73,16 @@ function Podium() {
 export function LeagueIllustration() {
   return (
     <Scene sky={league.sky}>
-      {RAY_ANGLES.map(angle => (
-        <Path
-          key={angle}
-          transform={`translate(120 134) rotate(${angle})`}
-          d="M-30-240h60L-30 240h60Z"
+      {HALO_RADII.map(radius => (
+        <Circle
+          key={radius}
+          cx={120}
+          cy={138}
+          r={radius}
           fill={paper}
           opacity={0.07}
         />
       ))}
-      <Circle cx={120} cy={134} r={80} fill={paper} opacity={0.1} />
       <Path
         d="M8 19l24 7-18 18ZM108 36h24l-12 22ZM208 26l24-7-6 25Z"
         fill={gold.light}
