@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import {
   SHEET_CLOSE_DURATION_MS,
   SheetPanel,
@@ -17,6 +17,8 @@ export function Sheet(props: SheetProps) {
   const isOpen = useIsFocused() && props.isOpen;
   // While it slides out, the sheet keeps the content that it last showed.
   const [shown, setShown] = useState<SheetProps>();
+  // The portal host renders every sheet as a sibling, so keys must differ.
+  const sheetId = useId();
   const [openCount, setOpenCount] = useState(0);
 
   if (isOpen && shown !== props) {
@@ -40,7 +42,7 @@ export function Sheet(props: SheetProps) {
   return (
     shown && (
       <Portal>
-        <SheetPanel key={openCount} {...shown} />
+        <SheetPanel key={`${sheetId}-${openCount}`} {...shown} />
       </Portal>
     )
   );
