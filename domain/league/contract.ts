@@ -49,6 +49,9 @@ export const leagueContract = {
         alias: aliasSchema,
       }),
     ).returns<LeagueEntry>(),
+    listLeagueSeasons: defineCallable('staff', pageRequestSchema).returns<
+      StaffPage<LeagueSeason & { rankedCount?: number }>
+    >(),
     // The number identifies the season, so a retry creates no second one.
     saveLeagueSeason: defineCallable(
       'staff',

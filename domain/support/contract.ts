@@ -7,6 +7,7 @@ import {
 import {
   calendarDateSchema,
   documentIdSchema,
+  emptyRequestSchema,
   idempotencyKeySchema,
 } from '../core/schemas';
 import { pageRequestSchema } from '../staff/schemas';
@@ -44,6 +45,9 @@ export const supportContract = {
       'staff',
       pageRequestSchema.extend({ state: z.enum(ENQUIRY_STATES) }),
     ).returns<StaffPage<WithCustomer<Enquiry>>>(),
+    getEnquiry: defineCallable('staff', enquiryRequestSchema).returns<
+      WithCustomer<Enquiry>
+    >(),
     getEnquiryAttachmentUrl: defineCallable(
       'staff',
       enquiryRequestSchema,
@@ -56,6 +60,10 @@ export const supportContract = {
       'staff',
       enquiryRequestSchema,
     ).returns<Enquiry>(),
+    getSupportDetails: defineCallable('staff', emptyRequestSchema).returns<{
+      holidays?: Holidays;
+      contacts?: SupportContacts;
+    }>(),
     setHoliday: defineCallable(
       'staff',
       z.strictObject({ date: calendarDateSchema, isHoliday: z.boolean() }),

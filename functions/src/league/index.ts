@@ -3,6 +3,7 @@ import type { ServerArea } from '../core/serverArea';
 import { deleteLeagueSeason } from './deleteLeagueSeason';
 import { joinLeague } from './joinLeague';
 import { listFlaggedLeagueEntries } from './listFlaggedLeagueEntries';
+import { listLeagueSeasons } from './listLeagueSeasons';
 import { refreshLeague } from './refreshLeague';
 import { reviewLeagueEntry } from './reviewLeagueEntry';
 import { saveLeagueSeason } from './saveLeagueSeason';
@@ -12,6 +13,7 @@ export const leagueArea: ServerArea<typeof leagueContract> = {
     deleteLeagueSeason,
     joinLeague,
     listFlaggedLeagueEntries,
+    listLeagueSeasons,
     reviewLeagueEntry,
     saveLeagueSeason,
   }),
