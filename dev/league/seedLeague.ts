@@ -1,4 +1,3 @@
-import { createSeason } from '../../domain/league/seasons';
 import type { LeagueSeason } from '../../domain/league/types';
 import { queryUserBalances } from '../../domain/ledger/queries';
 import { queryTickers } from '../../domain/marketData/queries';
@@ -7,7 +6,6 @@ import {
   getLastPrices,
   valuePortfolio,
 } from '../../domain/portfolio/valuation';
-import { addCalendarDays, toKstDate } from '../../domain/time/kst';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { readQuery } from '../../functions/src/core/firestore';
 import {
@@ -18,6 +16,7 @@ import { getAliasId } from '../../functions/src/league/aliasId';
 import { refreshLeague } from '../../functions/src/league/refreshLeague';
 import { TEST_LOGINS } from '../accounts/testLogins';
 import { createLeagueEntry } from './createLeagueEntry';
+import { createRelativeSeason } from './createRelativeSeason';
 import { createSampleEntrants, type Entrant } from './createSampleEntrants';
 
 /** Stores an entry whose start value gives the entrant's return today. */
@@ -54,14 +53,9 @@ export async function seedLeague(
   dependencies: ServerDependencies,
   memberId: string = TEST_LOGINS.secondTrader.id,
 ): Promise<void> {
-  const now = dependencies.clock.now();
-  const getDates = (firstDayOffset: number, lastDayOffset: number) => ({
-    firstDate: addCalendarDays(toKstDate(now), firstDayOffset),
-    lastDate: addCalendarDays(toKstDate(now), lastDayOffset),
-  });
-  const endedSeason = createSeason(1, getDates(-60, -8), now);
-  const activeSeason = createSeason(2, getDates(-7, 82), now);
-  const upcomingSeason = createSeason(3, getDates(83, 172), now);
+  const endedSeason = createRelativeSeason(1, -60, -8);
+  const activeSeason = createRelativeSeason(2, -7, 82);
+  const upcomingSeason = createRelativeSeason(3, 83, 172);
 
   const entrants = [
     ...(await createSampleEntrants(dependencies)),

@@ -5,3 +5,9 @@ export interface ReceivedMail extends Mail {
   id: string;
   receivedAt: EpochMs;
 }
+
+/** What the Auth emulator would have mailed. */
+export interface PasswordResetLink {
+  email: string;
+  oobLink: string;
+}

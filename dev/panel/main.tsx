@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { LeagueSection } from './LeagueSection';
 import { MailSection } from './MailSection';
 import { NetworkSection } from './NetworkSection';
+import { PushSection } from './PushSection';
 import { TestLoginSection } from './TestLoginSection';
 import { TransferSection } from './TransferSection';
 
@@ -20,6 +21,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
       <NetworkSection />
       <TransferSection />
       <LeagueSection />
+      <PushSection />
       <MailSection />
     </main>
   </QueryClientProvider>,

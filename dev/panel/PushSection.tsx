@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { PanelSection } from './PanelSection';
+
+const POLL_INTERVAL_MS = 500;
+const SAMPLE_NAMES = ['fill', 'transfer', 'league'] as const;
+
+/** Undefined until the preview has loaded. */
+function getPreviewServices() {
+  return document.querySelector('iframe')?.contentWindow?.previewControls
+    ?.services;
+}
+
+/** Emits sample messages, and shows what a phone would have displayed. */
+export function PushSection() {
+  const notifications = useQuery({
+    queryKey: ['displayedNotifications'],
+    queryFn: () =>
+      getPreviewServices()?.localNotifications.displayedNotifications ?? [],
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+
+  return (
+    <PanelSection title="Push">
+      <div className="row">
+        <p className="muted">Sign in and turn notifications on first.</p>
+        <div className="row">
+          {SAMPLE_NAMES.map(name => (
+            <button
+              key={name}
+              aria-label={`Send a sample ${name} message`}
+              style={{ textTransform: 'capitalize' }}
+              onClick={() => getPreviewServices()?.push.emitSample(name)}
+            >
+              {name}
+            </button>
+          ))}
+        </div>
+      </div>
+      {notifications.data?.map(({ id, title, body }) => (
+        <p key={id}>
+          <strong>{title}</strong> {body}
+        </p>
+      ))}
+    </PanelSection>
+  );
+}
