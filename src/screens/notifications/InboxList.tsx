@@ -1,5 +1,4 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { queryInbox } from '../../../domain/notifications/queries';
@@ -14,6 +13,7 @@ import { TextButton } from '../../components/TextButton';
 import { useCallMutation } from '../../hooks/useCallMutation';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedData';
+import { useReloadOnChange } from '../../hooks/useReloadOnChange';
 import { openTab } from '../../navigation/navigationRef';
 import { size } from '../../theme/tokens';
 import { InboxRow } from './InboxRow';
@@ -21,21 +21,13 @@ import { openEventScreen } from './openEventScreen';
 import { PermissionNotice } from './PermissionNotice';
 import { useUnreadInbox } from './useUnreadInbox';
 
-/** The pages are not live, so a change of the unread rows reloads them. */
-function useInbox(userId: string) {
-  const inbox = usePagedQuery(queryInbox(userId));
-  const unreadRows = useUnreadInbox();
-  const reloadInbox = useEffectEvent(inbox.reload);
-  useEffect(() => {
-    reloadInbox();
-  }, [unreadRows]);
-  return { inbox, hasUnread: Boolean(unreadRows?.length) };
-}
-
 export function InboxList({ userId }: { userId: string }) {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
-  const { inbox, hasUnread } = useInbox(userId);
+  const inbox = usePagedQuery(queryInbox(userId));
+  const unreadRows = useUnreadInbox();
+  const hasUnread = Boolean(unreadRows?.length);
+  useReloadOnChange(inbox, unreadRows);
   const markRead = useCallMutation('markInboxItemRead');
   const markAllRead = useCallMutation('markInboxRead');
 

@@ -13,15 +13,18 @@ import { FormTextField } from '../../components/FormTextField';
 import { StackHeader } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
 import { UnsavedInputGuard } from '../../components/UnsavedInputGuard';
-import { useIdempotentMutation } from '../../hooks/useCallMutation';
+import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { CategoryField } from './CategoryField';
 import { ReplyTimeNotice } from './ReplyTimeNotice';
+import { ScreenshotField } from './ScreenshotField';
+import { useEnquirySubmission } from './useEnquirySubmission';
 
 export function EnquiryFormScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const submission = useIdempotentMutation('submitEnquiry');
+  const screenshot = usePhotoUpload('enquiry');
+  const submission = useEnquirySubmission(screenshot);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(enquiryFormSchema),
     defaultValues: { category: 'account' as const, subject: '', body: '' },
@@ -76,6 +79,7 @@ export function EnquiryFormScreen() {
           maxLength: MAX_BODY_LENGTH,
         })}
       />
+      <ScreenshotField upload={screenshot} />
       <ReplyTimeNotice />
       <AppText size={13} color="textMuted">
         {t('support.form.warning')}
