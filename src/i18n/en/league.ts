@@ -73,7 +73,7 @@ export const league = {
     startValue: '− Start value',
     netDeposits: '− Net deposits',
     profit: '= Profit or loss',
-    return: '÷ Start value',
+    return: 'Profit ÷ start value',
     joinedAt: 'Joined',
     valuedAt: 'Last updated',
     privacy: 'Other traders never see these amounts.',

@@ -72,7 +72,7 @@ export const league: typeof english = {
     startValue: '− 시작 자산',
     netDeposits: '− 순입금액',
     profit: '= 손익',
-    return: '÷ 시작 자산',
+    return: '손익 ÷ 시작 자산',
     joinedAt: '참가 일시',
     valuedAt: '집계 기준',
     privacy: '금액은 다른 참가자에게 공개되지 않아요.',

@@ -7,7 +7,7 @@ import {
   type HostedExchange,
 } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
-import { sendEnquiry } from './sendEnquiry';
+import { sendEnquiry } from '../../support/sendEnquiry';
 
 let smtpServer: Awaited<ReturnType<typeof startSmtpServer>>;
 let exchange: HostedExchange;

@@ -5,7 +5,7 @@ import {
 } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { uploadPhoto } from '../../support/uploadPhoto';
-import { sendEnquiry } from './sendEnquiry';
+import { sendEnquiry } from '../../support/sendEnquiry';
 
 let exchange: HostedExchange;
 let user: TestUser;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { RequestOf } from '../../../domain/contract';
-import type { TestSession } from '../../support/TestExchange';
+import type { RequestOf } from '../../domain/contract';
+import type { TestSession } from './TestExchange';
 
 export function sendEnquiry(
   user: TestSession,
