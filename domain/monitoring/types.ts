@@ -62,7 +62,6 @@ export interface AccountCheckpoint {
 export interface ReconciliationRun {
   id: string;
   startedAt: EpochMs;
-  accountCount: number;
   /** The last balance id of the rotating share; absent after the last one. */
   rotationCursor?: string;
   mismatchedUserIds: string[];

@@ -25,19 +25,20 @@ function parseLine(
   network: Network,
   cells: string[],
 ): { address: string } | Omit<AddressListError, 'lineNumber'> {
-  const [text = '', ...otherAddresses] = cells.filter(
+  const validCells = cells.filter(
     cell => validatePoolAddress(network, cell).isValid,
   );
-  if (otherAddresses.length > 0) {
+  if (validCells.length > 1) {
     return { text: cells.join(' '), code: 'several_addresses_on_line' };
   }
-  const candidate =
-    text ||
-    (cells.find(cell => ADDRESS_LIKE_TEXT.test(cell)) ?? cells.join(','));
-  const result = validatePoolAddress(network, candidate);
+  const text =
+    validCells[0] ??
+    cells.find(cell => ADDRESS_LIKE_TEXT.test(cell)) ??
+    cells.join(',');
+  const result = validatePoolAddress(network, text);
   return result.isValid
     ? { address: result.address }
-    : { text: candidate, code: result.code };
+    : { text, code: result.code };
 }
 
 /**

@@ -8,6 +8,10 @@ import { KRW } from '../reference/types';
 import type { Transfer } from './types';
 import { calculateWithdrawalTotal } from './withdrawalAmount';
 
+export function getDepositEntryId(transferId: string): string {
+  return `${transferId}_deposit`;
+}
+
 /** Coins are averaged in at `lastPrice`, if their market has one. */
 export function createDepositEntry(
   { id, userId, symbol, amount }: Transfer,
@@ -18,7 +22,7 @@ export function createDepositEntry(
       ? undefined
       : Decimal.mul(amount, lastPrice).toFixed();
   return {
-    id: `${id}_deposit`,
+    id: getDepositEntryId(id),
     cause: { type: 'deposit', transferId: id },
     changes: [
       { userId, symbol, available: amount, costKrw },

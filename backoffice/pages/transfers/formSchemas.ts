@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { validateAddress } from '../../../domain/addresses/validateAddress';
 import { parseAmountInput } from '../../../domain/money/amountInput';
+import type { Network } from '../../../domain/reference/types';
 
 // These read a field's text. A form pipes the result into the request's schema.
 
@@ -18,3 +20,13 @@ export function createAmountTextSchema(symbol: string) {
 export const integerTextSchema = z
   .string()
   .transform(text => (/^\d+$/.test(text.trim()) ? Number(text) : NaN));
+
+/** Without a `network`, it leaves the check to the server. */
+export function createAddressTextSchema(network: Network | undefined) {
+  return z.string().superRefine((text, context) => {
+    const result = network && validateAddress(network, text);
+    if (result && !result.isValid) {
+      context.addIssue(result.code);
+    }
+  });
+}

@@ -115,7 +115,6 @@ export async function reconcileBalances(
     setDocument(scope, 'reconciliationRuns', {
       id: LAST_RUN_ID,
       startedAt,
-      accountCount: userIds.length,
       rotationCursor,
       mismatchedUserIds: [...mismatchedUserIds],
     }),

@@ -53,6 +53,16 @@ it('credits concurrent repeats of one bankTransactionId once', async () => {
   expect((await exchange.readBalance(user, 'KRW')).available).toBe('500000');
 });
 
+it('recognises a repeat after account closure has archived the transfer', async () => {
+  const user = await exchange.createUser();
+  const event = createBankDepositEvent(user, '500000');
+  const { depositId = '' } = await postTransferEvent(exchange, event);
+  await exchange.deleteDocument('transfers', depositId);
+  await exchange.deleteDocument('users', user.userId);
+
+  expect((await postTransferEvent(exchange, event)).state).toBe('completed');
+});
+
 it('refuses the same bankTransactionId with another amount', async () => {
   const event = createBankDepositEvent(await exchange.createUser(), '500000');
   await postTransferEvent(exchange, event);

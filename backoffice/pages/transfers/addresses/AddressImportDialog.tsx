@@ -70,7 +70,7 @@ export function AddressImportDialog({
   return (
     <Dialog
       title={`Import ${NETWORK_NAMES[network]} addresses`}
-      description="Export them from the cold wallet. Only the addresses leave this browser."
+      description="Use the cold wallet’s export. Only its addresses are uploaded."
       onClose={onClose}
     >
       <Stack>

@@ -19,7 +19,7 @@ export function ReconciliationChip() {
   if (!status.lastRun) {
     return <StatusChip tone="warning" label="Not reconciled yet" />;
   }
-  const { startedAt, accountCount } = status.lastRun;
+  const { startedAt } = status.lastRun;
   return dataUpdatedAt - startedAt > MAX_RUN_AGE_MS ? (
     <StatusChip
       tone="error"
@@ -28,7 +28,7 @@ export function ReconciliationChip() {
   ) : (
     <StatusChip
       tone="neutral"
-      label={`Accounts checked at ${formatKstTime(startedAt)} KST: ${accountCount}`}
+      label={`Reconciled at ${formatKstTime(startedAt)} KST`}
     />
   );
 }

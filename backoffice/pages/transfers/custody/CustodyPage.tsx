@@ -14,6 +14,7 @@ import { MutedText } from '../../../components/TextValues';
 import { formatKstDateTime } from '../../../formatTime';
 import { useStaffQuery } from '../../../hooks/useStaffQuery';
 import { AssetLabel } from '../AssetLabel';
+import { sortWonFirst } from '../sortWonFirst';
 import { CustodySummary } from './CustodySummary';
 import { HoldingDialog } from './HoldingDialog';
 
@@ -77,7 +78,7 @@ export function CustodyPage() {
             <CustodySummary report={report} />
             <DataTable
               label="Holdings"
-              items={report.assets.map(asset => ({
+              items={sortWonFirst(report.assets).map(asset => ({
                 ...asset,
                 id: asset.symbol,
               }))}

@@ -27,7 +27,7 @@ export function AssignDepositDialog({
       description={
         deposit.type === 'bank_deposit'
           ? 'It is credited if the sender is now the customer’s verified account, and returned otherwise.'
-          : 'Ask for proof that the customer sent it: anyone can read a hash on the chain.'
+          : 'Ask for proof that the customer sent it: a hash alone is public.'
       }
       form={form}
       onClose={onClose}

@@ -8,18 +8,24 @@ import { SelectField } from '../../../components/fields/ChoiceFields';
 import { CustomerField } from '../../../components/fields/CustomerField';
 import { TextField } from '../../../components/fields/TextFields';
 import { Columns } from '../../../components/Layout';
-import { createAmountTextSchema, integerTextSchema } from '../formSchemas';
+import {
+  createAddressTextSchema,
+  createAmountTextSchema,
+  integerTextSchema,
+} from '../formSchemas';
 import {
   CreditProposalDialog,
   EVIDENCE_FIELD_PROPS,
 } from './CreditProposalDialog';
 
-function createFormSchema(symbol: string) {
+function createFormSchema(coins: Asset[], symbol: string) {
+  const network = coins.find(coin => coin.symbol === symbol)?.network;
   const { amount, outputIndex } = coinDepositSchema.shape;
   return depositCreditSchema.extend({
     deposit: coinDepositSchema.extend({
       amount: createAmountTextSchema(symbol).pipe(amount),
       outputIndex: integerTextSchema.pipe(outputIndex),
+      address: createAddressTextSchema(network),
     }),
   });
 }
@@ -35,7 +41,7 @@ export function CoinDepositDialog({
 }) {
   const form = useForm<z.input<FormSchema>, unknown, z.output<FormSchema>>({
     resolver: (values, context, options) =>
-      zodResolver(createFormSchema(values.deposit.symbol))(
+      zodResolver(createFormSchema(coins, values.deposit.symbol))(
         values,
         context,
         options,

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import type { Network } from '../../../../domain/reference/types';
 import type { UnmatchedDeposit } from '../../../../domain/transfers/custodyTypes';
 import { getDepositSymbol } from '../../../../domain/transfers/depositReport';
 import { depositReturnSchema } from '../../../../domain/transfers/staffSchemas';
@@ -9,6 +10,7 @@ import { SelectField } from '../../../components/fields/ChoiceFields';
 import { TextField } from '../../../components/fields/TextFields';
 import { Columns } from '../../../components/Layout';
 import { useStaffAction } from '../../../hooks/useStaffAction';
+import { createAddressTextSchema } from '../formSchemas';
 import { useIdempotencyKey } from '../useIdempotencyKey';
 import { EVIDENCE_FIELD_PROPS } from './CreditProposalDialog';
 import { DepositFacts } from './DepositFacts';
@@ -19,13 +21,18 @@ const MEMO_CHOICES = [
   { value: 'none', label: 'No memo' },
 ];
 
-const formSchema = depositReturnSchema
-  .extend({ memoChoice: z.string() })
-  .transform(({ memoChoice, memo, ...request }) =>
-    memoChoice === 'none'
-      ? { ...request, hasNoMemo: true }
-      : { ...request, memo },
-  );
+function createFormSchema(network: Network | undefined) {
+  return depositReturnSchema
+    .extend({
+      address: createAddressTextSchema(network),
+      memoChoice: z.string(),
+    })
+    .transform(({ memoChoice, memo, ...request }) =>
+      memoChoice === 'none'
+        ? { ...request, hasNoMemo: true }
+        : { ...request, memo },
+    );
+}
 
 export function ReturnDepositDialog({
   unmatched: { id: depositId, deposit },
@@ -40,7 +47,7 @@ export function ReturnDepositDialog({
     ({ symbol }) => symbol === getDepositSymbol(deposit),
   );
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(createFormSchema(coin?.network)),
     defaultValues: {
       depositId,
       address: '',

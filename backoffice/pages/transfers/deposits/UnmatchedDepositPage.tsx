@@ -1,8 +1,10 @@
 import { SearchX } from 'lucide-react';
+import { Link } from 'react-router';
 import type { UnmatchedDeposit } from '../../../../domain/transfers/custodyTypes';
 import { DialogButton } from '../../../components/dialogs/DialogButton';
 import { Inline } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
+import { StatusChip } from '../../../components/StatusChip';
 import type { Column } from '../../../components/tables/DataTable';
 import { PagedTable } from '../../../components/tables/PagedTable';
 import { Tabs } from '../../../components/Tabs';
@@ -19,6 +21,34 @@ const VIEW_CHOICES = [
   { value: 'returns', label: 'Returned' },
 ] as const;
 
+function ResolutionButtons({ unmatched }: { unmatched: UnmatchedDeposit }) {
+  const { data: proposals } = useStaffList('listDepositProposals', {});
+  if (proposals?.some(proposal => proposal.depositId === unmatched.id)) {
+    return (
+      <Link to="/manual-deposits">
+        <StatusChip tone="info" label="Awaiting approval" />
+      </Link>
+    );
+  }
+  return (
+    <Inline>
+      <DialogButton label="Return" size="small">
+        {closeDialog => (
+          <ReturnDepositDialog unmatched={unmatched} onClose={closeDialog} />
+        )}
+      </DialogButton>
+      <DialogButton label="Assign" size="small" variant="primary">
+        {closeDialog => (
+          <AssignDepositDialog
+            deposit={unmatched.deposit}
+            onClose={closeDialog}
+          />
+        )}
+      </DialogButton>
+    </Inline>
+  );
+}
+
 const COLUMNS: Column<UnmatchedDeposit>[] = [
   ...DEPOSIT_COLUMNS,
   {
@@ -28,23 +58,7 @@ const COLUMNS: Column<UnmatchedDeposit>[] = [
   {
     header: 'Resolution',
     align: 'right',
-    renderCell: unmatched => (
-      <Inline>
-        <DialogButton label="Return" size="small">
-          {closeDialog => (
-            <ReturnDepositDialog unmatched={unmatched} onClose={closeDialog} />
-          )}
-        </DialogButton>
-        <DialogButton label="Assign" size="small" variant="primary">
-          {closeDialog => (
-            <AssignDepositDialog
-              deposit={unmatched.deposit}
-              onClose={closeDialog}
-            />
-          )}
-        </DialogButton>
-      </Inline>
-    ),
+    renderCell: unmatched => <ResolutionButtons unmatched={unmatched} />,
   },
 ];
 
@@ -70,7 +84,7 @@ export function UnmatchedDepositPage() {
   return (
     <Page
       title="Unmatched deposits"
-      description="Money that arrived and matches no customer. Assign or return it; a colleague approves either under Manual deposits."
+      description="Money that matches no customer. Assign or return it, and a colleague approves."
     >
       <Tabs label="Status" {...view} />
       {view.value === 'unmatched' ? (

@@ -24,7 +24,7 @@ export const DEPOSIT_COLUMNS: Column<{ deposit: DepositReport }>[] = [
     ),
   },
   {
-    header: 'Sender or our address',
+    header: 'Sender or receiving address',
     renderCell: ({ deposit }) => (
       <DestinationText destination={getDepositFields(deposit)} />
     ),

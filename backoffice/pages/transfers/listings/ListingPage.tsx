@@ -5,6 +5,7 @@ import { DataTable } from '../../../components/tables/DataTable';
 import { Tabs } from '../../../components/Tabs';
 import { useStaffQuery } from '../../../hooks/useStaffQuery';
 import { useUrlChoice } from '../../../hooks/useUrlChoice';
+import { sortWonFirst } from '../sortWonFirst';
 import { ASSET_COLUMNS } from './assetColumns';
 import { MARKET_COLUMNS } from './marketColumns';
 
@@ -40,7 +41,7 @@ export function ListingPage() {
           ) : (
             <DataTable
               label="Assets"
-              items={assets}
+              items={sortWonFirst(assets)}
               columns={ASSET_COLUMNS}
               emptyState={EMPTY_STATE}
             />

@@ -25,7 +25,7 @@ function MarketStatusButton({ market }: { market: Market }) {
           title={`${verb} ${market.base}/${market.quote}?`}
           description={
             isOpen
-              ? 'New orders are rejected. Open orders stay, and customers can cancel them.'
+              ? 'New orders are rejected. Open orders stay and can be cancelled.'
               : 'Customers can place orders again.'
           }
           submitLabel={verb}

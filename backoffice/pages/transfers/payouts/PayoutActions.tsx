@@ -27,15 +27,16 @@ function PayoutOutcome({
 }: {
   payout: Payout;
 }) {
-  return (
+  const caption = claim ? `By ${claim.claimant.name}` : 'Stopped by staff';
+  return transactionId ? (
     <CaptionedText
       text={
-        transactionId && (
-          <span title={transactionId}>{abbreviateAddress(transactionId)}</span>
-        )
+        <span title={transactionId}>{abbreviateAddress(transactionId)}</span>
       }
-      caption={claim ? `By ${claim.claimant.name}` : 'Stopped by staff'}
+      caption={caption}
     />
+  ) : (
+    <MutedText>{caption}</MutedText>
   );
 }
 

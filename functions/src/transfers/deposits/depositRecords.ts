@@ -12,6 +12,7 @@ import {
   getDepositFields,
   isSameDeposit,
 } from '../../../../domain/transfers/depositTransfer';
+import { getDepositEntryId } from '../../../../domain/transfers/transferEntries';
 import { readDocument, type ReadScope } from '../../core/firestore';
 import { deriveDocumentId } from '../../core/idempotency';
 import { requireValidResult } from '../addressValidation';
@@ -45,20 +46,36 @@ export function normalizeCoinDeposit(
   };
 }
 
+/**
+ * Account closure archives a transfer, so the lasting proof of settlement is
+ * the deposit's ledger entry or its return payout.
+ */
+async function readFinalState(scope: ReadScope, depositId: string) {
+  const [entry, returnPayout] = await Promise.all([
+    readDocument(scope, 'ledgerEntries', getDepositEntryId(depositId)),
+    readDocument(scope, 'payouts', depositId),
+  ]);
+  if (entry) {
+    return 'completed';
+  }
+  return returnPayout ? 'rejected' : undefined;
+}
+
 /** Reads what is stored of a deposit, and refuses a report that differs. */
 export async function readDepositRecords(
   scope: ReadScope,
   deposit: DepositReport,
 ) {
   const depositId = getDepositId(deposit);
-  const [transfer, unmatched] = await Promise.all([
+  const [transfer, unmatched, finalState] = await Promise.all([
     readDocument(scope, 'transfers', depositId),
     readDocument(scope, 'unmatchedDeposits', depositId),
+    readFinalState(scope, depositId),
   ]);
   const storedFields =
     transfer ?? (unmatched && getDepositFields(unmatched.deposit));
   if (storedFields && !isSameDeposit(storedFields, getDepositFields(deposit))) {
     throw new RefusalError('transfer_report_conflict', { recordId: depositId });
   }
-  return { depositId, transfer, unmatched };
+  return { depositId, transfer, unmatched, finalState } as const;
 }

@@ -53,12 +53,12 @@ export async function applyBankEvent(
   scope: TransactionScope,
   deposit: BankDeposit,
 ): Promise<DepositOutcome> {
-  const { depositId, transfer, unmatched } = await readDepositRecords(
+  const { depositId, unmatched, finalState } = await readDepositRecords(
     scope,
     deposit,
   );
-  if (transfer || unmatched) {
-    return { depositId, state: transfer?.state ?? 'unmatched' };
+  if (finalState || unmatched) {
+    return { depositId, state: finalState ?? 'unmatched' };
   }
   const userId = await findBankRecipientId(scope, deposit);
   const user = await readRecipient(scope, userId);
@@ -98,18 +98,15 @@ export async function applyCoinEvent(
 ): Promise<DepositOutcome> {
   const asset = await requireDocument(scope, 'assets', report.symbol);
   const deposit = normalizeCoinDeposit(report, asset);
-  const { depositId, transfer, unmatched } = await readDepositRecords(
-    scope,
-    deposit,
-  );
-  const isCredited = transfer?.state === 'completed';
-  if (isCredited || unmatched) {
+  const { depositId, transfer, unmatched, finalState } =
+    await readDepositRecords(scope, deposit);
+  if (finalState || unmatched) {
     if (isDropped) {
       throw new RefusalError('transfer_report_conflict', {
         recordId: depositId,
       });
     }
-    return { depositId, state: isCredited ? 'completed' : 'unmatched' };
+    return { depositId, state: finalState ?? 'unmatched' };
   }
   if (deposit.amount === '0') {
     return { depositId, state: 'ignored' };

@@ -22,12 +22,7 @@ export async function requireUnsettledDeposit(
   deposit: DepositReport,
 ) {
   const records = await readDepositRecords(scope, deposit);
-  const { transfer, unmatched } = records;
-  if (
-    transfer?.state === 'completed' ||
-    transfer?.rejectReason === 'unverified_bank_account' ||
-    unmatched?.state === 'returned'
-  ) {
+  if (records.finalState) {
     throw new RefusalError('deposit_already_recorded');
   }
   return records;
