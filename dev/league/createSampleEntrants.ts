@@ -1,7 +1,7 @@
 import type { DecimalString } from '../../domain/money/decimal';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { createAccount } from '../accounts/createAccount';
-import { addCompletedTransfer } from './addCompletedTransfer';
+import { addCompletedDeposit } from './completedDeposits';
 
 export interface Entrant {
   userId: string;
@@ -38,9 +38,8 @@ export async function createSampleEntrants(
       balances: { KRW: '1000000', [coinSymbol]: '0.1' },
     });
     if (sample.depositKrw) {
-      await addCompletedTransfer(dependencies, {
+      await addCompletedDeposit(dependencies, {
         userId,
-        direction: 'deposit',
         symbol: 'KRW',
         amount: sample.depositKrw,
         valueKrw: sample.depositKrw,

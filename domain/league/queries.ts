@@ -1,4 +1,4 @@
-import type { QuerySpec } from '../core/query';
+import type { QueryFilter, QuerySpec } from '../core/query';
 import type { EpochMs } from '../time/duration';
 import type { ReviewState } from './types';
 
@@ -60,17 +60,18 @@ export function queryFlaggedEntries(
   };
 }
 
-/** Completed transfers, oldest first: no other has `completedAt`. */
-export function queryEntrantTransfers(
-  userIds: readonly string[],
-  completedSince: EpochMs,
+/** Of one user or of all, oldest first. No other transfer has `completedAt`. */
+export function queryTransfersCompletedSince(
+  time: EpochMs,
+  userId?: string,
 ): QuerySpec<'transfers'> {
+  const filters: QueryFilter<'transfers'>[] = [['completedAt', '>=', time]];
+  if (userId) {
+    filters.unshift(['userId', '==', userId]);
+  }
   return {
     collection: 'transfers',
-    filters: [
-      ['userId', 'in', userIds],
-      ['completedAt', '>=', completedSince],
-    ],
+    filters,
     orderBy: [['completedAt', 'asc']],
   };
 }

@@ -1,6 +1,6 @@
 import { RefusalError } from '../../../domain/core/RefusalError';
 import { calculateReturn } from '../../../domain/league/calculateReturn';
-import { queryEntrantTransfers } from '../../../domain/league/queries';
+import { queryTransfersCompletedSince } from '../../../domain/league/queries';
 import { getSeasonState } from '../../../domain/league/seasons';
 import {
   getLeagueEntryId,
@@ -30,7 +30,7 @@ async function readJoinFigures(scope: TransactionScope, userId: string) {
     readQuery(scope, queryUserBalances(userId)),
     readQuery(
       scope,
-      queryEntrantTransfers([userId], getTransferCutoff(scope.now)),
+      queryTransfersCompletedSince(getTransferCutoff(scope.now), userId),
     ),
   ]);
   const { totalValueKrw } = valuePortfolio(balances, getLastPrices(tickers));

@@ -1,56 +1,72 @@
-import { MAX_IN_FILTER_VALUES } from '../../../domain/core/query';
 import {
-  queryEntrantTransfers,
   querySeasonEntries,
+  queryTransfersCompletedSince,
 } from '../../../domain/league/queries';
-import type { LeagueEntry } from '../../../domain/league/types';
+import type { LeagueEntry, LeagueSeason } from '../../../domain/league/types';
 import {
   getTransferCutoff,
   valueEntry,
 } from '../../../domain/league/valueEntry';
-import { queryBalancesOfUsers } from '../../../domain/ledger/queries';
+import { getBalanceId } from '../../../domain/ledger/accounts';
 import { queryTickers } from '../../../domain/marketData/queries';
 import { getLastPrices } from '../../../domain/portfolio/valuation';
+import { queryAssets } from '../../../domain/reference/queries';
+import type { Asset } from '../../../domain/reference/types';
+import type { Transfer } from '../../../domain/transfers/types';
 import type { ServerDependencies } from '../core/dependencies';
-import { readPages, readQuery } from '../core/firestore';
+import {
+  readDocuments,
+  readPages,
+  readQuery,
+  type ReadScope,
+} from '../core/firestore';
 import type { RefreshLease } from './refreshLease';
 
-/**
- * A read-only transaction locks nothing and sees one snapshot, so a deposit is
- * in both the balances and the transfers, or in neither.
- */
-function readAccounts(
-  { firestore }: ServerDependencies,
-  entries: readonly LeagueEntry[],
-) {
-  const userIds = entries.map(entry => entry.userId);
-  const firstJoinedAt = Math.min(...entries.map(entry => entry.joinedAt));
-  return firestore.runTransaction(
-    transaction =>
-      Promise.all([
-        readQuery({ firestore, transaction }, queryBalancesOfUsers(userIds)),
-        readQuery(
-          { firestore, transaction },
-          queryEntrantTransfers(userIds, getTransferCutoff(firstJoinedAt)),
-        ),
-      ]),
-    { readOnly: true },
+export const ENTRY_PAGE_SIZE = 250;
+const TRANSFER_PAGE_SIZE = 1000;
+
+async function readTransfersByUser(scope: ReadScope, season: LeagueSeason) {
+  const query = queryTransfersCompletedSince(
+    getTransferCutoff(season.startsAt),
   );
+  const transfersByUser = new Map<string, Transfer[]>();
+  for await (const page of readPages(scope, query, TRANSFER_PAGE_SIZE)) {
+    for (const transfer of page) {
+      const transfers = transfersByUser.get(transfer.userId) ?? [];
+      transfers.push(transfer);
+      transfersByUser.set(transfer.userId, transfers);
+    }
+  }
+  return transfersByUser;
 }
 
-/** Returns every entry with current figures, or final ones after the end. */
-export async function readValuedEntries(
-  dependencies: ServerDependencies,
+/** Reads by id: one request a page, where a query takes only 30 users. */
+async function readBalances(
+  scope: ReadScope,
+  entries: readonly LeagueEntry[],
+  assets: readonly Asset[],
+) {
+  const balanceIds = entries.flatMap(({ userId }) =>
+    assets.map(({ symbol }) => getBalanceId({ userId, symbol })),
+  );
+  const balances = await readDocuments(scope, 'balances', balanceIds);
+  return balances.filter(balance => balance !== undefined);
+}
+
+async function valueEntries(
+  scope: ReadScope,
   { season, startedAt }: RefreshLease,
 ): Promise<LeagueEntry[]> {
-  const prices = getLastPrices(await readQuery(dependencies, queryTickers()));
+  const assets = await readQuery(scope, queryAssets());
+  const prices = getLastPrices(await readQuery(scope, queryTickers()));
+  const transfersByUser = await readTransfersByUser(scope, season);
 
   async function valuePage(page: LeagueEntry[]): Promise<LeagueEntry[]> {
-    const [balances, transfers] = await readAccounts(dependencies, page);
+    const balances = await readBalances(scope, page, assets);
     return page.map(entry => {
       const account = {
         holdings: balances.filter(({ userId }) => userId === entry.userId),
-        transfers: transfers.filter(({ userId }) => userId === entry.userId),
+        transfers: transfersByUser.get(entry.userId) ?? [],
       };
       const figures = valueEntry(entry, account, prices);
       const initialReviewState = figures.isToppedUp ? 'pending' : undefined;
@@ -64,12 +80,24 @@ export async function readValuedEntries(
   }
 
   const entries: LeagueEntry[] = [];
-  for await (const page of readPages(
-    dependencies,
-    querySeasonEntries(season.id),
-    MAX_IN_FILTER_VALUES,
-  )) {
+  const query = querySeasonEntries(season.id);
+  for await (const page of readPages(scope, query, ENTRY_PAGE_SIZE)) {
     entries.push(...(season.state === 'ended' ? page : await valuePage(page)));
   }
   return entries;
+}
+
+/**
+ * Returns every entry with current figures, or final ones after the end.
+ * A read-only transaction locks nothing and sees one snapshot, so a deposit is
+ * in both the balances and the transfers, or in neither.
+ */
+export function readValuedEntries(
+  { firestore }: ServerDependencies,
+  lease: RefreshLease,
+): Promise<LeagueEntry[]> {
+  return firestore.runTransaction(
+    transaction => valueEntries({ firestore, transaction }, lease),
+    { readOnly: true },
+  );
 }

@@ -6,14 +6,12 @@ import type { ServerDependencies } from '../core/dependencies';
 import { readQuery } from '../core/firestore';
 import { setDocument, type TransactionScope } from '../core/transaction';
 import { addNotification } from '../notifications/addNotification';
-import { readValuedEntries } from './readValuedEntries';
+import { ENTRY_PAGE_SIZE, readValuedEntries } from './readValuedEntries';
 import {
   acquireLease,
   writeUnderLease,
   type RefreshLease,
 } from './refreshLease';
-
-const WRITE_PAGE_SIZE = 250;
 
 async function refreshSeason(
   dependencies: ServerDependencies,
@@ -54,8 +52,8 @@ async function refreshSeason(
     }
   }
 
-  for (let index = 0; index < entries.length; index += WRITE_PAGE_SIZE) {
-    const page = entries.slice(index, index + WRITE_PAGE_SIZE);
+  for (let index = 0; index < entries.length; index += ENTRY_PAGE_SIZE) {
+    const page = entries.slice(index, index + ENTRY_PAGE_SIZE);
     const isWritten = await writeUnderLease(dependencies, lease, scope =>
       page.forEach(entry => writeEntry(scope, entry)),
     );

@@ -1,4 +1,4 @@
-import { addCompletedTransfer } from '../../../dev/league/addCompletedTransfer';
+import { addCompletedDeposit } from '../../../dev/league/completedDeposits';
 import { MINUTE_MS } from '../../../domain/time/duration';
 import { refreshLeague } from '../../../functions/src/league/refreshLeague';
 import type { TestUser } from '../../support/TestExchange';
@@ -17,9 +17,8 @@ beforeEach(async () => {
 afterEach(() => exchange.stop());
 
 function depositKrw({ userId }: TestUser, amount: string) {
-  return addCompletedTransfer(exchange.dependencies, {
+  return addCompletedDeposit(exchange.dependencies, {
     userId,
-    direction: 'deposit',
     symbol: 'KRW',
     amount,
     valueKrw: amount,

@@ -1,4 +1,4 @@
-import { addCompletedTransfer } from '../../../dev/league/addCompletedTransfer';
+import { addCompletedDeposit } from '../../../dev/league/completedDeposits';
 import type { TestUser } from '../../support/TestExchange';
 import {
   startLeagueExchange,
@@ -17,9 +17,8 @@ beforeEach(async () => {
   staff = await exchange.createUser({ role: 'staff' });
   otherEntrant = await exchange.createEntrant('other', { BTC: '0.01' });
   toppedUpEntrant = await exchange.createEntrant('topped', { KRW: '100000' });
-  await addCompletedTransfer(exchange.dependencies, {
+  await addCompletedDeposit(exchange.dependencies, {
     userId: toppedUpEntrant.userId,
-    direction: 'deposit',
     symbol: 'BTC',
     amount: '1',
     valueKrw: '100000000',

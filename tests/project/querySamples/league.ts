@@ -1,6 +1,6 @@
 import {
   queryDueSeasons,
-  queryEntrantTransfers,
+  queryTransfersCompletedSince,
   queryFlaggedEntries,
   queryOwnLeagueEntry,
   queryRecentSeasons,
@@ -10,7 +10,10 @@ import {
 
 export default {
   queryDueSeasons: [queryDueSeasons(0)],
-  queryEntrantTransfers: [queryEntrantTransfers(['user1'], 0)],
+  queryTransfersCompletedSince: [
+    queryTransfersCompletedSince(0),
+    queryTransfersCompletedSince(0, 'user1'),
+  ],
   queryFlaggedEntries: [queryFlaggedEntries('pending')],
   queryOwnLeagueEntry: [queryOwnLeagueEntry('user1', 'season-1')],
   queryRecentSeasons: [queryRecentSeasons()],
