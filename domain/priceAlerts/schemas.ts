@@ -7,7 +7,7 @@ import {
 import { Decimal } from '../money/decimal';
 import { MAX_ALERT_PRICE_DECIMALS } from './thresholds';
 
-export const alertPriceSchema = positiveDecimalSchema.refine(
+const alertPriceSchema = positiveDecimalSchema.refine(
   price => new Decimal(price).decimalPlaces() <= MAX_ALERT_PRICE_DECIMALS,
   'price_alert_too_precise',
 );

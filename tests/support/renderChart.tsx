@@ -42,7 +42,7 @@ export function createDayCandles(
 
 /**
  * Renders the chart without a server. In Jest's 750-point window the plot is
- * 697 points wide, and shows 92 candles that are 7.5 points apart.
+ * 688 points wide, and shows 91 candles that are 7.5 points apart.
  */
 export function renderChart(
   initialCandles: Candle[],

@@ -2,7 +2,7 @@ export const chart = {
   // date-fns patterns.
   axisPatterns: { year: 'yyyy', month: 'MMM', day: 'd MMM', minute: 'HH:mm' },
   change: 'Change',
-  emptyMessage: 'The chart starts with this market’s first trade.',
+  emptyMessage: 'The chart starts with the first trade.',
   emptyTitle: 'Nothing to chart yet',
   indicators: {
     ma: 'MA',
@@ -19,12 +19,7 @@ export const chart = {
     '1w': 'weekly',
   },
   intervals: { '1m': '1m', '15m': '15m', '1h': '1h', '1d': '1d', '1w': '1w' },
-  levels: {
-    averageCost: 'Avg cost {{price}}',
-    buy: 'Buy {{qty}} · {{price}}',
-    sell: 'Sell {{qty}} · {{price}}',
-    stop: 'Stop {{qty}} · {{price}}',
-  },
+  levels: { averageCost: 'Avg cost', buy: 'Buy', sell: 'Sell', stop: 'Stop' },
   partialFailure: 'Part of the chart didn’t load.',
   prices: { open: 'Open', high: 'High', low: 'Low', close: 'Close' },
   returnToLive: 'Return to now',

@@ -30,7 +30,7 @@ export const priceAlerts = {
   sections: { active: 'Active', fired: 'Recently reached' },
   sheetTitle: '{{symbol}} price alert',
   showList: 'My alerts',
-  signInMessage: 'Get a notification when a coin trades at your price.',
+  signInMessage: 'Get notified when a coin hits your price.',
   title: 'Price alerts',
   errors: {
     price_alert_already_reached:

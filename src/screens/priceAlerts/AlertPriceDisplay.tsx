@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   formatPrice,
   formatSignedPercent,
@@ -6,7 +7,7 @@ import {
 } from '../../../domain/format/amounts';
 import { KRW, type Market } from '../../../domain/reference/types';
 import { AppText } from '../../components/AppText';
-import { Column } from '../../components/Layout';
+import { Touchable } from '../../components/Touchable';
 import { getChangeColor } from '../../theme/theme';
 import type { PriceAlertFormState } from './usePriceAlertForm';
 
@@ -23,7 +24,12 @@ export function AlertPriceDisplay({
   const prompt =
     condition?.direction ?? (isLastPrice ? 'atLastPrice' : 'empty');
   return (
-    <Column accessible aria-live="polite" align="center" gap={2}>
+    <Touchable
+      aria-live="polite"
+      accessibilityHint={t('ticket.pasteHint')}
+      onLongPress={form.pasteText}
+      style={styles.display}
+    >
       <AppText color="textMuted" align="center">
         {t(`priceAlerts.prompts.${prompt}`, { symbol: market.base })}
       </AppText>
@@ -49,6 +55,8 @@ export function AlertPriceDisplay({
           </AppText>
         )}
       </AppText>
-    </Column>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ display: { alignItems: 'center', gap: 2 } });

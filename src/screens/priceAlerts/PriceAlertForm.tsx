@@ -9,8 +9,10 @@ import { ChoiceChip } from '../../components/ChoiceChip';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Keypad } from '../../components/Keypad';
 import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { SheetBody } from '../../components/SheetPanel';
 import { showToast } from '../../components/ToastHost';
+import { translateErrorCode } from '../../i18n/translateError';
 import { AlertPriceDisplay } from './AlertPriceDisplay';
 import { usePriceAlertForm } from './usePriceAlertForm';
 
@@ -41,11 +43,26 @@ export function PriceAlertForm({
   const { text, changeText, lastPrice } = form;
   const maxDecimals = new Decimal(market.tickSize).decimalPlaces();
 
+  function enterKeys(keys: string) {
+    changeText(
+      [...keys].reduce(
+        (result, key) => appendAmountKey(result, key, maxDecimals),
+        text,
+      ),
+    );
+  }
+
   return (
     <SheetBody
       footer={
         <>
           <ErrorNotice error={form.error} />
+          {form.pasteError && (
+            <Notice
+              tone="error"
+              message={translateErrorCode(t, form.pasteError)}
+            />
+          )}
           <Row gap={12}>
             <Button
               fill
@@ -81,7 +98,12 @@ export function PriceAlertForm({
       )}
       <Keypad
         disabled={form.isSubmitting}
-        onKeyPress={key => changeText(appendAmountKey(text, key, maxDecimals))}
+        onKeyPress={enterKeys}
+        auxiliaryKey={
+          maxDecimals === 0
+            ? { label: '000', onPress: () => enterKeys('000') }
+            : undefined
+        }
         onDelete={() => changeText(text.slice(0, -1))}
         onClear={() => changeText('')}
       />

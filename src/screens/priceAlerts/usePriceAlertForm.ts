@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { calculateChangePct } from '../../../domain/marketData/ticker';
-import { parseAmountInput } from '../../../domain/money/amountInput';
+import {
+  parseAmountInput,
+  type AmountInputError,
+} from '../../../domain/money/amountInput';
 import { getAlertDirection } from '../../../domain/priceAlerts/alertDraft';
-import { alertPriceSchema } from '../../../domain/priceAlerts/schemas';
 import type { AlertCondition } from '../../../domain/priceAlerts/types';
 import { KRW } from '../../../domain/reference/types';
 import { useIdempotentMutation } from '../../hooks/useCallMutation';
@@ -14,14 +16,14 @@ export function usePriceAlertForm(
   marketId: string,
   onCreated: (condition: AlertCondition) => void,
 ) {
-  const { haptics } = useServices();
+  const { clipboard, haptics } = useServices();
   const lastPrice = useTicker(marketId)?.last;
   const creation = useIdempotentMutation('createPriceAlert');
   const [text, setText] = useState('');
+  const [pasteError, setPasteError] = useState<AmountInputError>();
 
-  const price = alertPriceSchema.safeParse(
-    parseAmountInput(text, KRW).amount,
-  ).data;
+  const { amount } = parseAmountInput(text, KRW);
+  const price = amount === '0' ? undefined : amount;
   const isLastPrice = price !== undefined && price === lastPrice;
   const condition =
     price === undefined || isLastPrice
@@ -31,7 +33,17 @@ export function usePriceAlertForm(
   function changeText(nextText: string) {
     if (!creation.isPending) {
       creation.reset();
+      setPasteError(undefined);
       setText(nextText);
+    }
+  }
+
+  async function pasteText() {
+    const parsedAmount = parseAmountInput(await clipboard.getText(), KRW);
+    if (parsedAmount.error) {
+      setPasteError(parsedAmount.error);
+    } else {
+      changeText(parsedAmount.amount);
     }
   }
 
@@ -54,6 +66,8 @@ export function usePriceAlertForm(
   return {
     text,
     changeText,
+    pasteText,
+    pasteError,
     lastPrice,
     isLastPrice,
     condition,

@@ -11,11 +11,11 @@ function getPathData(): string[] {
   return screen.UNSAFE_getAllByType(Path).map(path => path.props.d);
 }
 
-it('draws 92 candles with as many paths as 2 candles', () => {
+it('draws 90 candles with as many paths as 2 candles', () => {
   const { updateCandles } = renderChart(createDayCandles(0, 1));
   const expectedPathCount = getPathData().length;
 
-  updateCandles(createDayCandles(0, 91));
+  updateCandles(createDayCandles(0, 89));
 
   expect(getPathData()).toHaveLength(expectedPathCount);
 });
@@ -35,7 +35,7 @@ describe.each(['candles', 'line'] as const)('a chart of type %s', chartType => {
 it('shows a dash for an indicator that is still warming up', () => {
   renderChart(createDayCandles(0, 48), { indicatorIds: ['ema'] });
 
-  expect(screen.getByText('EMA 50 –')).toBeOnTheScreen();
+  expect(screen.getByText('EMA(50) –')).toBeOnTheScreen();
 });
 
 it('labels the axis around a price of 0.00048 in plain decimals', () => {
@@ -47,7 +47,7 @@ it('labels the axis around a price of 0.00048 in plain decimals', () => {
   );
 
   expect(screen.root).toHaveTextContent(
-    /0\.00047.*0\.00049.*0\.00050.*0\.00048/,
+    /0\.00046.*0\.00047.*0\.00049.*0\.00050/,
   );
 });
 
@@ -55,7 +55,7 @@ it('marks the highest and lowest visible prices', () => {
   renderChart(createDayCandles(0, 299));
 
   expect(screen.getByText('1,299 ↓')).toBeOnTheScreen();
-  expect(screen.getByText('↑ 1,208')).toBeOnTheScreen();
+  expect(screen.getByText('↑ 1,209')).toBeOnTheScreen();
 });
 
 it('points to a price level that is below the visible prices', () => {
@@ -70,6 +70,6 @@ it('summarises the visible candles for a screen reader', () => {
   renderChart(createDayCandles(0, 19), { indicatorIds: ['ma'] });
 
   expect(screen.getByRole('img')).toHaveAccessibleName(
-    'XRP daily chart from 1 Jan 2026 to 20 Jan 2026. Close 1,019 won, change +1.90%. High 1,019, low 1,000. MA 20: 1,009.5.',
+    'XRP daily chart from 1 Jan 2026 to 20 Jan 2026. Close 1,019 won, change +1.90%. High 1,019, low 1,000. MA(20): 1,009.5.',
   );
 });

@@ -47,18 +47,13 @@ export function formatIndicatorValue(
   return formatAmount(String(value), plot.decimalPlaces ?? priceDecimalPlaces);
 }
 
-export function formatPriceLevel(
-  t: TFunction,
-  { kind, price, qty }: PriceLevel,
+export function formatLevelPrice(
+  { kind, price }: PriceLevel,
   market: Market,
 ): string {
-  return t(`chart.levels.${kind}`, {
-    price:
-      qty === undefined
-        ? formatAveragePrice(price)
-        : formatPrice(price, market.tickSize),
-    qty: formatAmount(qty ?? '0'),
-  });
+  return kind === 'averageCost'
+    ? formatAveragePrice(price)
+    : formatPrice(price, market.tickSize);
 }
 
 /** What a screen reader says in place of the drawing. */

@@ -73,7 +73,7 @@ describe('pan', () => {
   it('starts at the newest candle', () => {
     renderChart(createDayCandles(0, 299));
 
-    expect(getVisibleDays()).toEqual({ first: 208, last: 299 });
+    expect(getVisibleDays()).toEqual({ first: 209, last: 299 });
   });
 
   it('moves the candles by the dragged distance', async () => {
@@ -81,7 +81,7 @@ describe('pan', () => {
 
     await panChart(75);
 
-    expect(getVisibleDays().first).toBe(198);
+    expect(getVisibleDays().first).toBe(199);
   });
 
   it('keeps moving after a fling', async () => {
@@ -97,7 +97,7 @@ describe('pan', () => {
 
     await panChart(1500, 5000);
 
-    expect(getVisibleDays()).toEqual({ first: 0, last: 91 });
+    expect(getVisibleDays()).toEqual({ first: 0, last: 90 });
   });
 
   it('requests no older candles while enough are loaded', () => {
@@ -126,7 +126,7 @@ describe('pan', () => {
 
     updateCandles(candles);
 
-    expect(getVisibleDays().first).toBe(198);
+    expect(getVisibleDays().first).toBe(199);
   });
 
   it('follows new candles again after "Return to now"', async () => {
@@ -156,7 +156,7 @@ describe('pinch', () => {
 
     await pinchChart(2);
 
-    expect(getVisibleDays()).toEqual({ first: 254, last: 299 });
+    expect(getVisibleDays()).toEqual({ first: 255, last: 299 });
   });
 
   it('stops zooming in at 30 points for a candle', async () => {
@@ -178,7 +178,7 @@ describe('long press', () => {
     }));
     renderChart(candles);
 
-    await longPressChart(500, 612);
+    await longPressChart(500, 604);
 
     expect(screen.getByTestId('candle-tooltip')).toHaveTextContent(
       'Open1,250High1,400Low900Close1,289Change+3.12%Volume1',
@@ -188,17 +188,17 @@ describe('long press', () => {
   it("shows that candle's indicator values", async () => {
     renderChart(createDayCandles(0, 299), { indicatorIds: ['ma'] });
 
-    await longPressChart(612);
+    await longPressChart(604);
 
-    expect(screen.getByText('MA 20 1,279.5')).toBeOnTheScreen();
+    expect(screen.getByText('MA(20) 1,279.5')).toBeOnTheScreen();
   });
 
   it('plays one haptic tick for each candle that it selects', async () => {
     const { haptics } = renderChart(createDayCandles(0, 299));
 
+    await longPressChart(604);
+    await longPressChart(605);
     await longPressChart(612);
-    await longPressChart(613);
-    await longPressChart(620);
 
     expect(haptics.playedFeedback).toEqual(['selection', 'selection']);
   });
@@ -219,7 +219,7 @@ describe('long press', () => {
     ['pan', () => panChart(75)],
   ])('is dismissed by a %s', async (_, performDismissal) => {
     renderChart(createDayCandles(0, 299));
-    await longPressChart(612);
+    await longPressChart(604);
 
     await performDismissal();
     await finishAnimations();

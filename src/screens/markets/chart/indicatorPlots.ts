@@ -35,20 +35,20 @@ export function createIndicatorPlot(
     case 'ma':
       return {
         id,
-        title: 'MA 20',
+        title: 'MA(20)',
         lines: [{ values: calculateSma(closes, 20), color: 'accent' }],
       };
     case 'ema':
       return {
         id,
-        title: 'EMA 50',
+        title: 'EMA(50)',
         lines: [{ values: calculateEma(closes, 50), color: 'violet' }],
       };
     case 'bollinger': {
       const { upper, middle, lower } = calculateBollingerBands(closes, 20, 2);
       return {
         id,
-        title: 'BOLL 20 2',
+        title: 'BOLL(20,2)',
         lines: [upper, middle, lower].map(values => ({
           values,
           color: 'teal',
@@ -59,7 +59,7 @@ export function createIndicatorPlot(
     case 'rsi':
       return {
         id,
-        title: 'RSI 14',
+        title: 'RSI(14)',
         lines: [{ values: calculateRsi(closes, 14), color: 'violet' }],
         guides: [70, 30],
         decimalPlaces: 1,
@@ -68,7 +68,7 @@ export function createIndicatorPlot(
       const { line, signal, histogram } = calculateMacd(closes, 12, 26, 9);
       return {
         id,
-        title: 'MACD 12 26 9',
+        title: 'MACD(12,26,9)',
         lines: [
           { values: line, color: 'teal' },
           { values: signal, color: 'accent' },

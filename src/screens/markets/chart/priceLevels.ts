@@ -17,12 +17,12 @@ type PriceLevelKind = (typeof PRICE_LEVEL_KINDS)[number];
 
 export const PRICE_LEVEL_COLORS: Record<
   PriceLevelKind,
-  { color: ColorName; tint: ColorName }
+  { color: ColorName; background: ColorName }
 > = {
-  averageCost: { color: 'text', tint: 'surface' },
-  buy: { color: 'priceUp', tint: 'priceUpTint' },
-  sell: { color: 'priceDown', tint: 'priceDownTint' },
-  stop: { color: 'warning', tint: 'warningTint' },
+  averageCost: { color: 'text', background: 'surface' },
+  buy: { color: 'priceUp', background: 'priceUpTint' },
+  sell: { color: 'priceDown', background: 'priceDownTint' },
+  stop: { color: 'warning', background: 'warningTint' },
 };
 
 /** A horizontal line at one of the user's own prices. */

@@ -42,7 +42,8 @@ export function ChartCanvas({
       ) : (
         <LineSeries model={model} frame={frame} />
       )}
-      {model.overlays.map(plot => (
+      {/* Reversed, so that MA covers the equal middle line of Bollinger. */}
+      {[...model.overlays].reverse().map(plot => (
         <IndicatorLines
           key={plot.id}
           plot={plot}

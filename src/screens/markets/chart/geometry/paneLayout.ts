@@ -7,7 +7,7 @@ export const LABEL_HEIGHT = 18;
 export const LABEL_PADDING = 4;
 export const LEGEND_MARGIN = 12;
 
-const PRICE_PANE_HEIGHT = 208;
+const PRICE_PANE_HEIGHT = 220;
 const VOLUME_PANE_HEIGHT = 50;
 const OSCILLATOR_PANE_HEIGHT = 68;
 const TIME_AXIS_HEIGHT = 22;
@@ -15,7 +15,8 @@ const PANE_BOTTOM_PADDING = 4;
 
 /** The width of a tabular digit, as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.6;
-const MIN_AXIS_CHARACTER_COUNT = 4;
+/** An average cost such as 287.45 is longer than its market's prices. */
+const MIN_AXIS_CHARACTER_COUNT = 6;
 
 /** Each row of the price pane's legend. These indicators overlay the price. */
 const OVERLAY_ROWS: IndicatorId[][] = [['ma', 'ema'], ['bollinger']];
@@ -61,7 +62,7 @@ export function createPaneLayout(
   const pricePane = createPane(
     0,
     PRICE_PANE_HEIGHT,
-    (overlayRows.length + 1) * LABEL_HEIGHT,
+    (Math.max(overlayRows.length, 1) + 1) * LABEL_HEIGHT,
     LABEL_HEIGHT,
   );
   const volumePane = createPane(

@@ -10,7 +10,7 @@ export interface Bar {
 }
 
 /** A candle whose open equals its close still shows as a line. */
-const MIN_BAR_HEIGHT = 1;
+const MIN_BAR_HEIGHT = 1.5;
 
 /** A tenth of a point is below one pixel, and keeps the path text short. */
 function roundCoordinate(coordinate: number): number {

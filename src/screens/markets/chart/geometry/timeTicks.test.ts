@@ -10,7 +10,10 @@ function describeTicks(
   const candles = openTimes.map(openTime => ({ openTime }));
   return selectTimeTicks(rankTimeTicks(candles, interval), minIndexGap)
     .sort((a, b) => a.index - b.index)
-    .map(({ unit, date }) => `${unit} ${format(date, 'yyyy-MM-dd HH:mm')}`);
+    .map(
+      ({ period, date }) =>
+        `${period.unit} ${format(date, 'yyyy-MM-dd HH:mm')}`,
+    );
 }
 
 function createOpenTimes(startTime: number, stepMs: number, count: number) {

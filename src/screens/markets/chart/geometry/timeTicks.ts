@@ -1,28 +1,29 @@
 import { INTERVAL_DURATIONS_MS } from '../../../../../domain/marketData/intervals';
 import type { CandleInterval } from '../../../../../domain/marketData/types';
-import { DAY_MS, type EpochMs } from '../../../../../domain/time/duration';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  type EpochMs,
+} from '../../../../../domain/time/duration';
 import type { PlotCandle } from './plotCandles';
 
-export type TimeUnit = 'year' | 'month' | 'day' | 'minute';
+interface Period {
+  unit: 'year' | 'month' | 'day' | 'minute';
+  /** Approximate: it only ranks periods. */
+  minuteCount: number;
+}
 
 export interface TimeTick {
   index: number;
   date: Date;
-  unit: TimeUnit;
+  /** The longest period that starts with this candle. */
+  period: Period;
 }
 
-/** From the longest period to the shortest. A period ends when its key changes. */
-const PERIODS: { unit: TimeUnit; getKey: (date: Date) => number }[] = [
-  { unit: 'year', getKey: date => date.getFullYear() },
-  { unit: 'month', getKey: date => Math.floor(date.getMonth() / 3) },
-  { unit: 'month', getKey: date => date.getMonth() },
-  { unit: 'day', getKey: date => date.getDate() },
-  ...[720, 360, 180, 60, 30, 15, 5, 1].map(minuteCount => ({
-    unit: 'minute' as const,
-    getKey: (date: Date) =>
-      Math.floor((date.getHours() * 60 + date.getMinutes()) / minuteCount),
-  })),
-];
+const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
+
+/** The periods within a day that get a label, longest first. */
+const CLOCK_PERIODS_MINUTES = [720, 360, 180, 60, 30, 15, 5, 1];
 
 /**
  * Returns a date whose local fields label the candle. A daily or weekly candle
@@ -42,23 +43,51 @@ export function isIntraday(interval: CandleInterval): boolean {
   return INTERVAL_DURATIONS_MS[interval] < DAY_MS;
 }
 
+function getMinuteOfDay(date: Date): number {
+  return date.getHours() * 60 + date.getMinutes();
+}
+
+/** Returns the longest period that starts after `previousDate`, by `date`. */
+function findStartedPeriod(previousDate: Date, date: Date): Period {
+  if (date.getFullYear() !== previousDate.getFullYear()) {
+    return { unit: 'year', minuteCount: 365 * MINUTES_PER_DAY };
+  }
+  if (date.getMonth() !== previousDate.getMonth()) {
+    const dayCount = date.getMonth() % 3 === 0 ? 90 : 30;
+    return { unit: 'month', minuteCount: dayCount * MINUTES_PER_DAY };
+  }
+  if (date.getDate() !== previousDate.getDate()) {
+    return { unit: 'day', minuteCount: MINUTES_PER_DAY };
+  }
+  const minute = getMinuteOfDay(date);
+  const elapsedMinutes = minute - getMinuteOfDay(previousDate);
+  const minuteCount =
+    CLOCK_PERIODS_MINUTES.find(count => minute % count < elapsedMinutes) ?? 0;
+  return { unit: 'minute', minuteCount };
+}
+
 /** Returns a tick for each candle; those that start a longer period first. */
 export function rankTimeTicks(
   candles: readonly Pick<PlotCandle, 'openTime'>[],
   interval: CandleInterval,
 ): TimeTick[] {
-  const dates = candles.map(candle => toDisplayDate(candle.openTime, interval));
-  const candleUnit = isIntraday(interval) ? 'minute' : 'day';
-  return dates
-    .map((date, index) => {
-      const previousDate = dates[index - 1] ?? date;
-      const period = PERIODS.find(
-        ({ getKey }) => getKey(date) !== getKey(previousDate),
-      );
-      const rank = period ? PERIODS.indexOf(period) : PERIODS.length;
-      return { index, date, unit: period?.unit ?? candleUnit, rank };
+  const firstPeriod: Period = {
+    unit: isIntraday(interval) ? 'minute' : 'day',
+    minuteCount: 0,
+  };
+  return candles
+    .map(candle => toDisplayDate(candle.openTime, interval))
+    .map((date, index, dates) => {
+      const previousDate = dates[index - 1];
+      const period = previousDate
+        ? findStartedPeriod(previousDate, date)
+        : firstPeriod;
+      return { index, date, period };
     })
-    .sort((a, b) => a.rank - b.rank || a.index - b.index);
+    .sort(
+      (a, b) =>
+        b.period.minuteCount - a.period.minuteCount || a.index - b.index,
+    );
 }
 
 /**

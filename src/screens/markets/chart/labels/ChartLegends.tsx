@@ -33,7 +33,7 @@ function LegendRow({ top, plots, candle }: LegendRowProps) {
               key={`${plot.id}_${index}`}
               color={color === 'accent' ? 'warning' : color}
             >
-              {index === 0 ? `${plot.title}  ${value}` : value}
+              {index === 0 ? `${plot.title} ${value}` : value}
             </ChartText>
           );
         }),
@@ -69,7 +69,7 @@ export const ChartLegends = memo(function ChartLegends({
         y={layout.volumePane.top + LABEL_HEIGHT / 2}
         left={LEGEND_MARGIN}
       >
-        <ChartText>{`${t('chart.volume')}  ${formatAssetAmount(candle.source.volume, market.base)}`}</ChartText>
+        <ChartText>{`${t('chart.volume')} ${formatAssetAmount(candle.source.volume, market.base)}`}</ChartText>
       </LabelRow>
       {oscillators.map(({ plot, pane }) => (
         <Fragment key={plot.id}>

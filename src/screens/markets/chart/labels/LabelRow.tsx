@@ -4,7 +4,7 @@ import { LABEL_HEIGHT } from '../geometry/paneLayout';
 
 interface LabelRowProps extends Pick<
   FlexStyle,
-  'left' | 'width' | 'gap' | 'justifyContent'
+  'left' | 'right' | 'width' | 'gap' | 'justifyContent'
 > {
   /** The row's vertical centre. */
   y: number;

@@ -1,58 +1,69 @@
 import { useTranslation } from 'react-i18next';
-import { formatPriceLevel } from '../chartFormat';
-import { createLevelRows } from '../geometry/levelRows';
-import { getLabelSpan, LEGEND_MARGIN } from '../geometry/paneLayout';
-import type { LayerProps } from '../layerProps';
+import { formatAmount } from '../../../../../domain/format/amounts';
+import { formatLevelPrice } from '../chartFormat';
+import type { ChartModel } from '../chartModel';
+import type { LevelLayout } from '../geometry/levelLayout';
 import {
-  getPriceLevelKey,
-  PRICE_LEVEL_COLORS,
-  type PriceLevel,
-} from '../priceLevels';
+  LABEL_HEIGHT,
+  LABEL_PADDING,
+  LEGEND_MARGIN,
+} from '../geometry/paneLayout';
+import { getPriceLevelKey, PRICE_LEVEL_COLORS } from '../priceLevels';
 import { ChartText } from './ChartText';
 import { LabelRow } from './LabelRow';
 
 const MAX_LABELS_PER_ROW = 2;
 
-/** Points to a line that lies above or below the pane. */
-function getArrowPrefix(overflow: number): string {
-  if (overflow === 0) {
-    return '';
-  }
-  return overflow < 0 ? '▲ ' : '▼ ';
+interface LevelLabelsProps {
+  model: ChartModel;
+  levelLayout: LevelLayout;
 }
 
-export function LevelLabels({
-  model,
-  frame,
-  levels,
-}: LayerProps & { levels: readonly PriceLevel[] }) {
+/** Names each level's line, and points to the nearest ones out of view. */
+export function LevelLabels({ model, levelLayout }: LevelLabelsProps) {
   const { t } = useTranslation();
-  const rows = createLevelRows(
-    levels,
-    frame.priceScale,
-    getLabelSpan(model.layout.pricePane),
-  );
-  return rows.map((row, index) => (
-    <LabelRow
-      key={index}
-      y={row.y}
-      left={LEGEND_MARGIN}
-      width={frame.plotWidth - LEGEND_MARGIN}
-      gap={4}
-    >
-      {row.levels.slice(0, MAX_LABELS_PER_ROW).map(level => (
-        <ChartText
-          key={getPriceLevelKey(level)}
-          color={PRICE_LEVEL_COLORS[level.kind].color}
-          background={PRICE_LEVEL_COLORS[level.kind].tint}
+  const { pricePane, volumePane } = model.layout;
+  const pointers = [
+    { arrow: '▲', level: levelLayout.levelAbove, top: pricePane.top },
+    { arrow: '▼', level: levelLayout.levelBelow, top: volumePane.top },
+  ];
+  return (
+    <>
+      {levelLayout.rows.map(({ y, levels }) => (
+        <LabelRow
+          key={getPriceLevelKey(levels[0])}
+          y={y}
+          left={LEGEND_MARGIN}
+          gap={4}
         >
-          {getArrowPrefix(level.overflow) +
-            formatPriceLevel(t, level, model.market)}
-        </ChartText>
+          {levels.slice(0, MAX_LABELS_PER_ROW).map(level => (
+            <ChartText
+              key={getPriceLevelKey(level)}
+              {...PRICE_LEVEL_COLORS[level.kind]}
+            >
+              {t(`chart.levels.${level.kind}`)}
+              {level.qty !== undefined && ` ${formatAmount(level.qty)}`}
+            </ChartText>
+          ))}
+          {levels.length > MAX_LABELS_PER_ROW && (
+            <ChartText background="surface">{`+${levels.length - MAX_LABELS_PER_ROW}`}</ChartText>
+          )}
+        </LabelRow>
       ))}
-      {row.levels.length > MAX_LABELS_PER_ROW && (
-        <ChartText background="surface">{`+${row.levels.length - MAX_LABELS_PER_ROW}`}</ChartText>
+      {pointers.map(
+        ({ arrow, level, top }) =>
+          level && (
+            <LabelRow
+              key={arrow}
+              y={top + LABEL_HEIGHT / 2}
+              right={LABEL_PADDING}
+            >
+              <ChartText {...PRICE_LEVEL_COLORS[level.kind]}>
+                {`${arrow} ${t(`chart.levels.${level.kind}`)} ${formatLevelPrice(level, model.market)}`}
+              </ChartText>
+            </LabelRow>
+          ),
       )}
-    </LabelRow>
-  ));
+    </>
+  );
 }

@@ -28,7 +28,7 @@ export function TimeAxis({ model, frame }: LayerProps) {
   return ticks
     .map(tick => ({ ...tick, x: frame.toX(tick.index) }))
     .filter(({ x }) => x >= MIN_LABEL_X && x <= frame.plotWidth)
-    .map(({ date, unit, x }) => (
+    .map(({ date, period, x }) => (
       <LabelRow
         key={date.getTime()}
         y={layout.height - LABEL_HEIGHT / 2}
@@ -36,7 +36,9 @@ export function TimeAxis({ model, frame }: LayerProps) {
         width={LABEL_WIDTH}
         justifyContent="center"
       >
-        <ChartText>{format(date, t(`chart.axisPatterns.${unit}`))}</ChartText>
+        <ChartText>
+          {format(date, t(`chart.axisPatterns.${period.unit}`))}
+        </ChartText>
       </LabelRow>
     ));
 }
