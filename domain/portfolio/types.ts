@@ -52,5 +52,6 @@ export interface StatementFile {
   csv: string;
   tradeCount: number;
   transferCount: number;
+  /** Rounded coin by coin, as the P/L screen rounds it. */
   realisedPnlKrw: DecimalString;
 }

@@ -1,7 +1,11 @@
 import { getBalanceId } from '../../../domain/ledger/accounts';
 import { SEQUENCES_PER_MS } from '../../../domain/ledger/Ledger';
 import { queryUserBalances } from '../../../domain/ledger/queries';
-import { sumAmounts, type DecimalString } from '../../../domain/money/decimal';
+import {
+  Decimal,
+  sumAmounts,
+  type DecimalString,
+} from '../../../domain/money/decimal';
 import { getTotalAfter } from '../../../domain/portfolio/assetHistory';
 import {
   queryBalanceChanges,
@@ -71,7 +75,7 @@ export const exportStatement: CallHandler<'exportStatement'> = async (
     tradeCount: rows.filter(row => 'orderId' in row.event).length,
     transferCount: rows.filter(row => 'transferId' in row.event).length,
     realisedPnlKrw: sumAmounts(
-      summaries.map(summary => summary.realisedPnlKrw),
+      summaries.map(summary => Decimal.round(summary.realisedPnlKrw)),
     ),
   };
 };

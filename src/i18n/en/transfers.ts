@@ -97,8 +97,8 @@ export const transfers = {
   },
   withdrawal: {
     title: 'Withdraw {{symbol}}',
-    withdrawable: 'Can leave now',
-    reviewAllowance: 'Reviewed above',
+    withdrawable: 'Withdrawable now',
+    reviewAllowance: 'Left before review (24h)',
     verifiedAccount: 'Your verified account',
     amount: 'Amount',
     minimum: 'Minimum {{minWithdraw, amount}}',

@@ -59,7 +59,7 @@ it('hides balances on Wallet, P/L, Asset Detail and Withdraw', async () => {
   expect(screen.queryAllByText(privateFigures)).toHaveLength(0);
 
   await pressControl('Withdraw');
-  await screen.findByText('Can leave now');
+  await screen.findByText('Withdrawable now');
   expect(screen.queryAllByText(privateFigures)).toHaveLength(0);
 });
 

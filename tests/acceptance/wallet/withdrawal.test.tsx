@@ -95,7 +95,7 @@ it('shows a hold and its end time before the user types', async () => {
   expect(
     await screen.findByText(/withdrawals resume tomorrow at \d\d:\d\d/),
   ).toBeVisible();
-  expect(screen.getByLabelText('Can leave now, 0 BTC')).toBeVisible();
+  expect(screen.getByLabelText('Withdrawable now, 0 BTC')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
 });
 

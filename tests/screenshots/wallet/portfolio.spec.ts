@@ -109,7 +109,7 @@ test('a wallet with nothing to show', async ({
   await app.navigate('WithdrawalForm', { symbol: 'BTC' });
   await captureScreen('withdrawal-no-balance', '0.0006 BTC');
 
-  await app.setNetworkMode('requestsOnly');
+  await page.route('**/listAssetHistory', () => undefined);
   await app.navigate('AssetDetail', { symbol: 'BTC' });
   await captureScreen(
     'wallet-asset-loading',

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { Funding } from '../../../dev/accounts/fundAccount';
+import { fundAccount, type Funding } from '../../../dev/accounts/fundAccount';
 import { generateAddress } from '../../../dev/addresses/generateAddress';
 import { seedMarketHistory } from '../../../dev/marketData/seedMarketHistory';
 import { seedPortfolioHistory } from '../../../dev/portfolio/seedPortfolioHistory';
 import { setUpDeposits } from '../../../dev/transfers/setUpDeposits';
+import { DAY_MS } from '../../../domain/time/duration';
 import type { TestExchange, TestUser } from '../../support/TestExchange';
 
 export const BTC_ADDRESS = generateAddress('bitcoin', 'external');
@@ -39,10 +40,12 @@ export async function createWalletUser(
   funding = USUAL_FUNDING,
 ): Promise<TestUser> {
   const [user] = await Promise.all([
-    exchange.createUser(funding),
+    exchange.createUser(),
     seedMarketHistory(exchange.dependencies, MARKET_IDS),
     setUpDeposits(exchange.dependencies),
   ]);
+  const clock = { now: () => Date.now() - 30 * DAY_MS };
+  await fundAccount({ ...exchange.dependencies, clock }, user.userId, funding);
   await seedPortfolioHistory(exchange.dependencies, [user.userId]);
   return user;
 }

@@ -40,7 +40,7 @@ function AddressBookForm({
   const navigation = useNavigation();
   const addition = useIdempotentMutation('addAddressBookEntry');
   const form = useForm({
-    mode: 'onTouched',
+    mode: 'onChange',
     resolver: zodResolver(
       createDestinationSchema(asset).extend({ label: addressLabelSchema }),
     ),
@@ -107,6 +107,7 @@ export function AddressBookFormScreen({
       {() =>
         asset && (
           <AddressBookForm
+            key={symbol}
             title={title}
             asset={asset}
             initialDestination={destination}

@@ -8,6 +8,7 @@ import {
 import { getBaseSymbol } from '../../../../domain/reference/marketId';
 import { queryPendingTransfers } from '../../../../domain/transfers/queries';
 import { calculateWithdrawalTotal } from '../../../../domain/transfers/withdrawalAmount';
+import { LoadErrorNotice } from '../../../components/LoadErrorNotice';
 import { MenuGroup, MenuRow } from '../../../components/Menu';
 import { useUserQuery } from '../../../hooks/useLiveData';
 import { useOpenOrders } from '../../../hooks/useOpenOrders';
@@ -20,8 +21,10 @@ export function LockSection({ symbol }: { symbol: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { maskAmount } = useAmountMask();
-  const orderLocks = listOrderLocks(symbol, useOpenOrders().data ?? []);
-  const withdrawals = (useUserQuery(queryPendingTransfers).data ?? []).filter(
+  const orders = useOpenOrders();
+  const transfers = useUserQuery(queryPendingTransfers);
+  const orderLocks = listOrderLocks(symbol, orders.data ?? []);
+  const withdrawals = (transfers.data ?? []).filter(
     transfer =>
       transfer.symbol === symbol && transfer.direction === 'withdrawal',
   );
@@ -35,7 +38,7 @@ export function LockSection({ symbol }: { symbol: string }) {
   }
 
   if (orderLocks.length + withdrawals.length === 0) {
-    return null;
+    return <LoadErrorNotice loadables={[orders, transfers]} />;
   }
   return (
     <Section title={t('wallet.asset.lockedBy')}>

@@ -2,14 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/Layout';
 
+interface SplitRowProps {
+  align?: 'center' | 'flex-start';
+  children: [ReactNode, ReactNode];
+}
+
 /** Two items at opposite edges. If they do not fit, the second moves below. */
 export function SplitRow({
+  align = 'center',
   children: [leading, trailing],
-}: {
-  children: [ReactNode, ReactNode];
-}) {
+}: SplitRowProps) {
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap align={align} style={styles.row}>
       {leading}
       <Column align="flex-end" style={styles.trailing}>
         {trailing}

@@ -15,8 +15,14 @@ it('places points by their time, with the highest value at the top', () => {
 });
 
 it('centres a single point at the right edge', () => {
-  expect(plotValuePoints([{ ts: 1, valueKrw: '0' }], 200, 100)).toEqual([
+  expect(plotValuePoints([{ ts: 1, valueKrw: '5' }], 200, 100)).toEqual([
     { x: 200, y: 50 },
+  ]);
+});
+
+it('draws an empty wallet along the bottom', () => {
+  expect(plotValuePoints([{ ts: 1, valueKrw: '0' }], 200, 100)).toEqual([
+    { x: 200, y: 94 },
   ]);
 });
 

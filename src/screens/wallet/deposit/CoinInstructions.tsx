@@ -3,7 +3,6 @@ import { groupAddress } from '../../../../domain/addresses/formatAddress';
 import { NETWORK_NAMES } from '../../../../domain/reference/networkNames';
 import type { Asset } from '../../../../domain/reference/types';
 import type { CoinDestination } from '../../../../domain/transfers/types';
-import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { CopyableField } from '../../../components/CopyableField';
 import { Column } from '../../../components/Layout';
@@ -12,6 +11,7 @@ import { QrTile } from '../../../components/QrTile';
 import { StatusChip } from '../../../components/StatusChip';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { getMemoKind } from '../destination/memoKind';
+import { IncomingDeposits } from './IncomingDeposits';
 
 export interface CoinInstructionsProps {
   asset: Asset;
@@ -29,6 +29,9 @@ export function CoinInstructions({
   const networkWarning = t('transfers.deposit.networkWarning', {
     symbol: asset.symbol,
     network,
+  });
+  const confirmationRule = t('transfers.deposit.confirmationRule', {
+    count: asset.requiredConfirmations,
   });
   return (
     <Column gap={12}>
@@ -52,19 +55,14 @@ export function CoinInstructions({
             value={memo}
           />
         )}
-        <AppText size={13} color="textMuted" align="center">
-          {t('transfers.deposit.confirmationRule', {
-            count: asset.requiredConfirmations,
-          })}
-        </AppText>
       </Card>
+      {memo !== undefined && (
+        <Notice message={t(`transfers.${memoKind}.depositWarning`)} />
+      )}
+      <IncomingDeposits symbol={asset.symbol} />
       <Notice
-        title={
-          memo === undefined
-            ? undefined
-            : t(`transfers.${memoKind}.depositWarning`)
-        }
-        message={networkWarning}
+        tone={memo === undefined ? 'warning' : 'neutral'}
+        message={`${networkWarning} ${confirmationRule}`}
       />
     </Column>
   );

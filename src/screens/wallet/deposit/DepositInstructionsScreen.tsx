@@ -9,7 +9,6 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { VerifiedScreen } from '../components/VerifiedScreen';
 import { BankInstructions } from './BankInstructions';
 import { CoinInstructions } from './CoinInstructions';
-import { IncomingDeposits } from './IncomingDeposits';
 import { RecentDeposits } from './RecentDeposits';
 import { ShareAddressButton } from './ShareAddressButton';
 
@@ -44,7 +43,6 @@ function DepositContent({ symbol, title }: { symbol: string; title: string }) {
               ) : (
                 skeleton
               ))}
-            <IncomingDeposits symbol={symbol} />
             <RecentDeposits symbol={symbol} />
           </>
         )}

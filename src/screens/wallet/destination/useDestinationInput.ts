@@ -13,8 +13,6 @@ import {
   type SavedDestination,
 } from './destinationForm';
 
-const AS_USER_INPUT = { shouldDirty: true, shouldTouch: true };
-
 /** Text that is not a valid URI goes into the address field, which explains. */
 function toPaymentRequest(asset: Asset, text: string): PaymentRequest {
   const result = isPaymentUri(text) ? parsePaymentUri(asset, text) : undefined;
@@ -37,7 +35,7 @@ export function useDestinationInput(
     setValue(
       'destination',
       { address, memo: memo ?? retainedMemo, hasNoMemo: false },
-      AS_USER_INPUT,
+      { shouldDirty: true },
     );
     clearErrors('destination');
     void trigger('destination.address');
@@ -48,8 +46,8 @@ export function useDestinationInput(
 
   function fillFromSaved(saved: SavedDestination) {
     const { destination, destinationOwner } = toDestinationValues(saved);
-    setValue('destination', destination, AS_USER_INPUT);
-    setValue('destinationOwner', destinationOwner, AS_USER_INPUT);
+    setValue('destination', destination, { shouldDirty: true });
+    setValue('destinationOwner', destinationOwner, { shouldDirty: true });
     clearErrors(['destination', 'destinationOwner']);
   }
 

@@ -42,12 +42,13 @@ export function PeriodFields({ period, today, onChange }: PeriodFieldsProps) {
     <Section title={t('wallet.statements.period')}>
       <Row wrap gap={8}>
         {STATEMENT_PRESETS.map(option => (
-          <ChoiceChip
-            key={option}
-            label={t(`wallet.statements.presets.${option}`)}
-            isSelected={option === preset}
-            onPress={() => selectPreset(option)}
-          />
+          <Column key={option} style={styles.preset}>
+            <ChoiceChip
+              label={t(`wallet.statements.presets.${option}`)}
+              isSelected={option === preset}
+              onPress={() => selectPreset(option)}
+            />
+          </Column>
         ))}
       </Row>
       <Row wrap gap={8}>
@@ -76,5 +77,6 @@ export function PeriodFields({ period, today, onChange }: PeriodFieldsProps) {
 }
 
 const styles = StyleSheet.create({
+  preset: { flexGrow: 1, flexBasis: '40%' },
   dateField: { flexGrow: 1, flexBasis: 160 },
 });

@@ -4,6 +4,7 @@ import { CoinIcon } from '../../../components/CoinIcon';
 import { StackHeader } from '../../../components/Header';
 import { Column } from '../../../components/Layout';
 import { LoadableContent } from '../../../components/LoadableContent';
+import { LoadErrorNotice } from '../../../components/LoadErrorNotice';
 import { ScrollScreen } from '../../../components/Screen';
 import { CardsSkeleton } from '../../../components/Skeleton';
 import { useLiveDocument } from '../../../hooks/useLiveData';
@@ -20,9 +21,9 @@ import { TransferTimeline } from './TransferTimeline';
 
 function TransferDetail({ transferId }: { transferId: string }) {
   const { t } = useTranslation();
-  const document = useLiveDocument('transfers', transferId);
+  const liveTransfer = useLiveDocument('transfers', transferId);
   // The rules refuse a missing transfer, so null never arrives as data.
-  const transfer = document.data ?? undefined;
+  const transfer = liveTransfer.data ?? undefined;
   const title = t(
     transfer
       ? `transfers.directions.${transfer.direction}`
@@ -38,14 +39,15 @@ function TransferDetail({ transferId }: { transferId: string }) {
           <CancelWithdrawalButton transferId={transferId} />
         )
       }
-      onRefresh={document.reload}
+      onRefresh={liveTransfer.reload}
     >
       <LoadableContent
-        loadable={{ ...document, data: transfer }}
+        loadable={{ ...liveTransfer, data: transfer }}
         skeleton={<CardsSkeleton />}
       >
         {data => (
           <>
+            <LoadErrorNotice loadables={[liveTransfer]} />
             <Column align="center" gap={8} style={{ paddingBottom: 8 }}>
               <CoinIcon symbol={data.symbol} size={48} />
               <HeadlineAmount

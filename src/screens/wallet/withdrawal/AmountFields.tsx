@@ -1,4 +1,4 @@
-import type { UseControllerReturn } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   formatAmount,
@@ -20,24 +20,22 @@ import type { WithdrawalValues } from './withdrawalSchema';
 
 const QUICK_PERCENTAGES = [25, 50, 75, 100];
 
-interface AmountFieldsProps extends UseControllerReturn<
-  WithdrawalValues,
-  'amount'
-> {
+/** Every amount passes through these states while it is being typed. */
+const INCOMPLETE_INPUT_CODES = ['amount_required', 'withdrawal_below_minimum'];
+
+interface AmountFieldsProps {
   asset: Asset;
   maxAmount: DecimalString;
   onFocus: () => void;
 }
 
-export function AmountFields({
-  asset,
-  maxAmount,
-  field,
-  fieldState,
-  onFocus,
-}: AmountFieldsProps) {
+export function AmountFields({ asset, maxAmount, onFocus }: AmountFieldsProps) {
   const { symbol, decimals, minWithdraw } = asset;
   const { t } = useTranslation();
+  const { field, fieldState, formState } = useController<
+    WithdrawalValues,
+    'amount'
+  >({ name: 'amount' });
   const lastPrice = useLastPrice(symbol);
   const { amount } = parseAmountInput(field.value, symbol);
   const errorCode = fieldState.error?.message;
@@ -49,7 +47,10 @@ export function AmountFields({
     );
   }
 
-  function describeError(code: string): string {
+  function describeError(code: string): string | undefined {
+    if (INCOMPLETE_INPUT_CODES.includes(code) && !formState.isSubmitted) {
+      return undefined;
+    }
     return code === 'insufficient_funds'
       ? t('transfers.withdrawal.exceedsBalance')
       : translateErrorCode(t, code, { symbol, decimals, minWithdraw });

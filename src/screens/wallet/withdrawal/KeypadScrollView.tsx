@@ -34,6 +34,7 @@ export function KeypadScrollView({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       onLayout={revealKeypadFields}
+      onContentSizeChange={revealKeypadFields}
       onScrollBeginDrag={onCloseKeypad}
     >
       <Column

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../../domain/auth/types';
 import { formatAmount } from '../../../../domain/format/amounts';
@@ -49,21 +49,18 @@ export function WithdrawalForm({
   const block = useWithdrawalBlock(user, status);
   const maxAmount = calculateMaxWithdrawal(asset, available);
   const form = useForm({
-    mode: 'onTouched',
+    mode: 'onChange',
     resolver: zodResolver(createWithdrawalSchema(asset, available)),
     defaultValues: { ...toDestinationValues(initialDestination), amount: '' },
   });
-  const amountInput = useController({ control: form.control, name: 'amount' });
+
+  function fillAmount(amount: DecimalString) {
+    form.setValue('amount', formatAmount(amount), { shouldValidate: true });
+  }
 
   const footer = (
     <>
-      {isKeypadOpen && (
-        <AmountKeypad
-          asset={asset}
-          text={amountInput.field.value}
-          onChangeText={amountInput.field.onChange}
-        />
-      )}
+      {isKeypadOpen && <AmountKeypad asset={asset} />}
       <WithdrawalAction
         asset={asset}
         maxAmount={maxAmount}
@@ -79,51 +76,49 @@ export function WithdrawalForm({
   );
 
   return (
-    <Screen header={header} footer={footer}>
-      <KeypadScrollView
-        isKeypadOpen={isKeypadOpen}
-        onCloseKeypad={() => setIsKeypadOpen(false)}
-        keypadFields={
-          <AmountFields
-            {...amountInput}
-            asset={asset}
-            maxAmount={maxAmount}
-            onFocus={() => setIsKeypadOpen(true)}
+    <FormProvider {...form}>
+      <Screen header={header} footer={footer}>
+        <KeypadScrollView
+          isKeypadOpen={isKeypadOpen}
+          onCloseKeypad={() => setIsKeypadOpen(false)}
+          keypadFields={
+            <AmountFields
+              asset={asset}
+              maxAmount={maxAmount}
+              onFocus={() => setIsKeypadOpen(true)}
+            />
+          }
+        >
+          <WithdrawalLimits
+            symbol={asset.symbol}
+            maxAmount={block ? '0' : maxAmount}
+            reviewAllowanceKrw={status.reviewAllowanceKrw}
           />
-        }
-      >
-        <WithdrawalLimits
-          symbol={asset.symbol}
-          maxAmount={block ? '0' : maxAmount}
-          reviewAllowanceKrw={status.reviewAllowanceKrw}
-        />
-        <FormProvider {...form}>
+
           <DestinationFields
             asset={asset}
             bankAccount={user.bankAccount}
-            onAmountRequest={amount =>
-              amountInput.field.onChange(formatAmount(amount))
-            }
+            onAmountRequest={fillAmount}
           />
-        </FormProvider>
-      </KeypadScrollView>
-      <MfaCodeSheet
-        isOpen={submission.quoted !== undefined}
-        title={t('transfers.withdrawal.confirmTitle')}
-        onSubmit={submission.requestWithdrawal}
-        onClose={submission.discardQuote}
-      >
-        {submission.quoted && (
-          <WithdrawalSummary
-            {...submission.quoted}
-            asset={asset}
-            bankAccount={user.bankAccount}
-          />
-        )}
-      </MfaCodeSheet>
-      <UnsavedInputGuard
-        hasUnsavedInput={form.formState.isDirty && !submission.isRequested}
-      />
-    </Screen>
+        </KeypadScrollView>
+        <MfaCodeSheet
+          isOpen={submission.quoted !== undefined}
+          title={t('transfers.withdrawal.confirmTitle')}
+          onSubmit={submission.requestWithdrawal}
+          onClose={submission.discardQuote}
+        >
+          {submission.quoted && (
+            <WithdrawalSummary
+              {...submission.quoted}
+              asset={asset}
+              bankAccount={user.bankAccount}
+            />
+          )}
+        </MfaCodeSheet>
+        <UnsavedInputGuard
+          hasUnsavedInput={form.formState.isDirty && !submission.isRequested}
+        />
+      </Screen>
+    </FormProvider>
   );
 }

@@ -32,6 +32,7 @@ function WithdrawalLoader({
   if (asset && balance.data && status.data) {
     return (
       <WithdrawalForm
+        key={symbol}
         header={header}
         user={user}
         asset={asset}
