@@ -1,5 +1,4 @@
-// Hermes has no `crypto.getRandomValues`.
-import 'react-native-get-random-values';
+import './phonePolyfills';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { createApp } from './createApp';
