@@ -6,7 +6,7 @@ import type { EpochMs } from '../../../domain/time/duration';
 import { Card } from '../../components/Card';
 import { FactList } from '../../components/FactList';
 import { StatusChip, type StatusChipProps } from '../../components/StatusChip';
-import { BankAccountText, CopyableText } from '../../components/TextValues';
+import { BankAccountText } from '../../components/TextValues';
 import { formatKstDateTime } from '../../formatTime';
 
 const SIGN_IN_CHIPS: Record<SignInStatus['state'], StatusChipProps> = {
@@ -31,7 +31,6 @@ export function CustomerFacts({ user, signIn }: CustomerProfile) {
             'Bank account': user.bankAccount && (
               <BankAccountText account={user.bankAccount} />
             ),
-            'User ID': <CopyableText label="user ID" text={user.id} />,
           }}
         />
       </Card>

@@ -3,6 +3,7 @@ import { DetailPage } from '../../components/DetailPage';
 import { SplitLayout } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { CopyableText } from '../../components/TextValues';
 import { useIsOwnAccount } from '../../hooks/useSignedInStaff';
 import { useStaffQuery } from '../../hooks/useStaffQuery';
 import { CustomerActions } from './CustomerActions';
@@ -37,6 +38,7 @@ export function CustomerPage({ id }: { id: string }) {
         <Page
           title={profile.user.legalName ?? profile.user.email}
           parent={PARENT_PAGE}
+          description={<CopyableText label="user ID" text={id} />}
           status={<CustomerChips user={profile.user} />}
           actions={!isOwnAccount && <CustomerActions user={profile.user} />}
         >

@@ -29,7 +29,7 @@ export function RejectionDialog({
     <FormDialog
       {...dialogProps}
       form={form}
-      description="The customer sees the reason in their own language, and can apply again."
+      description="They see the reason in their own language and can apply again."
       submitLabel="Reject"
       isDestructive
     >
@@ -46,7 +46,7 @@ export function RejectionDialog({
         control={form.control}
         name="rejectNote"
         label="Note to the customer"
-        hint="Optional, except for another reason. Shown exactly as you write it."
+        hint="Shown exactly as you write it. Required for “Another reason”."
         rows={2}
       />
     </FormDialog>

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhoneNumber } from '../../../domain/kyc/formatPhoneNumber';
 import type { IdentityDetails } from '../../../domain/kyc/schemas';
+import { getSubmittedBankAccount } from '../../../domain/kyc/submittedBankAccount';
+import type { BankAccount } from '../../../domain/reference/banks';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { KeyValueRow } from '../../components/KeyValueRow';
@@ -11,6 +13,8 @@ import { BankAccountRows } from './bank/BankAccountRows';
 
 interface IdentityDetailsCardProps {
   details: IdentityDetails;
+  /** Replaces the account in `details`, which may have changed since. */
+  verifiedAccount?: BankAccount;
   /** Shown beside the card's title. */
   accessory: ReactNode;
   /** Further rows. */
@@ -19,6 +23,7 @@ interface IdentityDetailsCardProps {
 
 export function IdentityDetailsCard({
   details,
+  verifiedAccount,
   accessory,
   children,
 }: IdentityDetailsCardProps) {
@@ -45,8 +50,7 @@ export function IdentityDetailsCard({
         value={formatPhoneNumber(details.phone)}
       />
       <BankAccountRows
-        bankCode={details.bankCode}
-        accountNumber={details.bankAccountNo}
+        {...(verifiedAccount ?? getSubmittedBankAccount(details))}
       />
       {children}
     </Card>

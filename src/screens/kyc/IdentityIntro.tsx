@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/Header';
 import { IconDisc } from '../../components/IconDisc';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/Screen';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import { ActiveAccountButton } from './ActiveAccountButton';
 import { StepHeading } from './StepHeading';
 
 export function IdentityIntro({ onStart }: { onStart: () => void }) {
@@ -14,7 +14,9 @@ export function IdentityIntro({ onStart }: { onStart: () => void }) {
   return (
     <ScrollScreen
       header={<StackHeader title={t('kyc.title')} />}
-      footer={<Button label={t('kyc.intro.start')} onPress={onStart} />}
+      footer={
+        <ActiveAccountButton label={t('kyc.intro.start')} onPress={onStart} />
+      }
     >
       {!isCompact && (
         <IconDisc

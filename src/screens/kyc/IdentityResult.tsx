@@ -12,9 +12,11 @@ import { Column } from '../../components/Layout';
 import { ScrollScreen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { TONES } from '../../components/tones';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { openTab } from '../../navigation/navigationRef';
+import { ActiveAccountButton } from './ActiveAccountButton';
 import { IdentityDetailsCard } from './IdentityDetailsCard';
 import { RejectionReason } from './RejectionReason';
 import { REVIEW_STATE_TONES, ReviewStateChip } from './ReviewStateChip';
@@ -40,6 +42,7 @@ export function IdentityResult({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatEventTime } = useTimeFormat();
+  const { data: user } = useCurrentUser();
   const isCompact = useIsCompactScreen();
   const { color, tint } = TONES[REVIEW_STATE_TONES[state]];
 
@@ -54,7 +57,10 @@ export function IdentityResult({
         />
       )}
       {state === 'rejected' && (
-        <Button label={t('kyc.status.resubmit')} onPress={onResubmit} />
+        <ActiveAccountButton
+          label={t('kyc.status.resubmit')}
+          onPress={onResubmit}
+        />
       )}
       <Button
         label={t('kyc.status.goToMarkets')}
@@ -93,6 +99,7 @@ export function IdentityResult({
           <RejectionReason request={submission} />
           <IdentityDetailsCard
             details={submission}
+            verifiedAccount={user?.bankAccount}
             accessory={<ReviewStateChip state={state} />}
           >
             <KeyValueRow

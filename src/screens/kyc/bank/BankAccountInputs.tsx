@@ -12,7 +12,7 @@ import { translateFieldError } from '../../../i18n/translateError';
 export function BankAccountInputs() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control } = useFormContext<BankAccountFields>();
+  const { control, getFieldState } = useFormContext<BankAccountFields>();
   const { field, fieldState } = useController({ control, name: 'bankCode' });
   const bankOptions = BANKS.map(bank => ({
     value: bank.code,
@@ -40,6 +40,8 @@ export function BankAccountInputs() {
         hint={t('kyc.details.accountHint')}
         inputMode="numeric"
         autoComplete="off"
+        // Scrolls to a refusal that the server gave on a later step.
+        autoFocus={getFieldState('bankAccountNo').invalid}
       />
     </>
   );

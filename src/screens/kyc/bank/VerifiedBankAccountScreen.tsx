@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../../domain/auth/types';
-import { findAccessRefusal } from '../../../../domain/core/access';
 import { queryLatestBankAccountChange } from '../../../../domain/kyc/queries';
 import type { BankAccountChange } from '../../../../domain/kyc/types';
 import { MINUTE_MS } from '../../../../domain/time/duration';
 import { findWithdrawalHold } from '../../../../domain/transfers/withdrawalHold';
-import { Button } from '../../../components/Button';
 import { StackHeader } from '../../../components/Header';
 import { LoadableContent } from '../../../components/LoadableContent';
 import { MenuGroup, MenuRow } from '../../../components/Menu';
@@ -17,17 +15,17 @@ import { CardsSkeleton } from '../../../components/Skeleton';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useUserQuery } from '../../../hooks/useLiveData';
 import { useNow } from '../../../hooks/useNow';
-import { translateErrorCode } from '../../../i18n/translateError';
+import { ActiveAccountButton } from '../ActiveAccountButton';
 import { BankAccountHero } from './BankAccountHero';
 import { CancelChangeButton } from './CancelChangeButton';
 import { ChangeRequestCard } from './ChangeRequestCard';
 
-interface BankAccountState {
+interface BankAccountSummaryProps {
   user: User;
   latestChange: BankAccountChange | undefined;
 }
 
-function BankAccountSummary({ user, latestChange }: BankAccountState) {
+function BankAccountSummary({ user, latestChange }: BankAccountSummaryProps) {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const hold = findWithdrawalHold(user, now);
@@ -62,40 +60,26 @@ function BankAccountSummary({ user, latestChange }: BankAccountState) {
   );
 }
 
-function BankAccountAction({ user, latestChange }: BankAccountState) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const accessRefusal = findAccessRefusal(user, 'verified');
-
-  if (latestChange?.state === 'pending') {
-    return <CancelChangeButton changeId={latestChange.id} />;
-  }
-  return accessRefusal ? (
-    <Notice message={translateErrorCode(t, accessRefusal)} />
-  ) : (
-    <Button
-      label={t('kyc.bank.change')}
-      onPress={() => navigation.navigate('BankAccountChange')}
-    />
-  );
-}
-
 export function VerifiedBankAccountScreen() {
   const { t } = useTranslation();
   const { data: currentUser } = useCurrentUser();
+  const navigation = useNavigation();
   const changes = useUserQuery(queryLatestBankAccountChange);
+  const latestChange = changes.data?.[0];
+  const action =
+    latestChange?.state === 'pending' ? (
+      <CancelChangeButton changeId={latestChange.id} />
+    ) : (
+      <ActiveAccountButton
+        label={t('kyc.bank.change')}
+        onPress={() => navigation.navigate('BankAccountChange')}
+      />
+    );
+
   return (
     <ScrollScreen
       header={<StackHeader title={t('kyc.bank.title')} />}
-      footer={
-        currentUser?.kycState === 'approved' &&
-        changes.data && (
-          <BankAccountAction
-            user={currentUser}
-            latestChange={changes.data[0]}
-          />
-        )
-      }
+      footer={currentUser?.kycState === 'approved' && changes.data && action}
     >
       <RequireVerifiedIdentity
         icon="bank-outline"
@@ -106,7 +90,7 @@ export function VerifiedBankAccountScreen() {
             loadable={changes}
             skeleton={<CardsSkeleton cardCount={2} />}
           >
-            {([latestChange]) => (
+            {() => (
               <BankAccountSummary user={user} latestChange={latestChange} />
             )}
           </LoadableContent>

@@ -7,6 +7,8 @@ import { createThemedStyles } from '../../../theme/useTheme';
 import type { PhotoKind } from '../form/steps';
 import { IdCardIllustration, SelfieIllustration } from './PhotoIllustrations';
 
+const BACKDROP_BLUR_RADIUS = 24;
+
 interface PhotoAreaProps {
   kind: PhotoKind;
   photo: JpegPhoto | undefined;
@@ -19,19 +21,27 @@ export function PhotoArea({ kind, photo }: PhotoAreaProps) {
   const height = useIsCompactScreen() ? 160 : 220;
   const Illustration =
     kind === 'selfie' ? SelfieIllustration : IdCardIllustration;
-  return (
-    <View style={[styles.area, { height }, !photo && styles.empty]}>
-      {photo ? (
-        <Image
-          accessible
-          aria-label={t(`kyc.${kind}.name`)}
-          source={{ uri: photo.uri }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
+
+  if (!photo) {
+    return (
+      <View style={[styles.area, styles.empty, { height }]}>
         <Illustration />
-      )}
+      </View>
+    );
+  }
+  const imageProps = {
+    source: { uri: photo.uri },
+    style: StyleSheet.absoluteFill,
+  };
+  return (
+    <View style={[styles.area, styles.filled, { minHeight: height }]}>
+      <Image {...imageProps} aria-hidden blurRadius={BACKDROP_BLUR_RADIUS} />
+      <Image
+        {...imageProps}
+        accessible
+        aria-label={t(`kyc.${kind}.name`)}
+        resizeMode="contain"
+      />
     </View>
   );
 }
@@ -42,6 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  filled: { flexGrow: 1 },
   empty: {
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -51,13 +51,12 @@ export function PhotoUploadTile({
         <AppText size={12} color={isUploaded ? 'success' : 'textMuted'}>
           {status}
         </AppText>
-        {(isSubmitting || isUploaded) && (
-          <ProgressBar
-            progress={progress}
-            label={t('kyc.review.uploadProgress', { name })}
-            color={isUploaded ? 'success' : 'accent'}
-          />
-        )}
+
+        <ProgressBar
+          progress={progress}
+          label={t('kyc.review.uploadProgress', { name })}
+          color={isUploaded ? 'success' : 'accent'}
+        />
       </Column>
     </Touchable>
   );
@@ -71,6 +70,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  image: { width: '100%', height: 120, backgroundColor: colors.surface },
+  image: { width: '100%', aspectRatio: 5 / 4, backgroundColor: colors.surface },
   caption: { padding: 12 },
 }));
