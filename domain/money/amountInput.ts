@@ -62,7 +62,7 @@ export function parseAmountInput(text: string, symbol: string): ParsedAmount {
 const MAX_KEYPAD_INTEGER_DIGITS = 13;
 
 /**
- * Appends a digit or a point to keypad text, which has no grouping. A key that
+ * Appends digits or a point to keypad text, which has no grouping. A key that
  * would make the text invalid leaves it unchanged.
  */
 export function appendAmountKey(
@@ -70,7 +70,7 @@ export function appendAmountKey(
   key: string,
   maxDecimals: number,
 ): string {
-  const nextText = (text + key).replace(/^0(?=\d)/, '').replace(/^\./, '0.');
+  const nextText = (text + key).replace(/^0+(?=\d)/, '').replace(/^\./, '0.');
   const [integerPart = '', fractionPart, ...extraParts] = nextText.split('.');
   const isFractionValid =
     fractionPart === undefined ||

@@ -48,10 +48,7 @@ export function useFieldEditor({
 
   function enterKeys(keys: string) {
     enterText(
-      [...keys].reduce(
-        (text, key) => appendAmountKey(text, key, maxDecimals),
-        isTextSelected ? '' : activeText,
-      ),
+      appendAmountKey(isTextSelected ? '' : activeText, keys, maxDecimals),
     );
   }
 
