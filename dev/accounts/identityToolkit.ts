@@ -5,23 +5,34 @@ import {
 } from '../environment/ports';
 import { getPorts } from '../environment/processEnvironment';
 
-async function requestIdToken(
+async function callAccountsApi(
   method: string,
-  credentials: object,
-): Promise<string> {
+  request: object,
+): Promise<unknown> {
   const origin = getLoopbackUrl(getPorts().auth);
   const response = await fetch(
     `${origin}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=${DEV_API_KEY}`,
     {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ ...credentials, returnSecureToken: true }),
+      body: JSON.stringify(request),
     },
   );
   if (!response.ok) {
     throw new Error(`${method} failed: body=${await response.text()}`);
   }
-  return ((await response.json()) as { idToken: string }).idToken;
+  return response.json();
+}
+
+async function requestIdToken(
+  method: string,
+  credentials: object,
+): Promise<string> {
+  const reply = await callAccountsApi(method, {
+    ...credentials,
+    returnSecureToken: true,
+  });
+  return (reply as { idToken: string }).idToken;
 }
 
 /** Returns an ID token that has no MFA session. */
@@ -43,4 +54,13 @@ export async function listPasswordResetLinks() {
     oobCodes: { email: string; oobLink: string }[];
   };
   return oobCodes;
+}
+
+/** Does what the page behind the link of a reset e-mail does. */
+export async function confirmPasswordReset(
+  resetLink: string,
+  newPassword: string,
+): Promise<void> {
+  const oobCode = new URL(resetLink).searchParams.get('oobCode');
+  await callAccountsApi('resetPassword', { oobCode, newPassword });
 }

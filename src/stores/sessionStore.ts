@@ -94,6 +94,10 @@ export function createSessionStore(services: AppServices) {
         signOut('revoked');
       } else if (status === 'restoring') {
         store.setState({ status: 'signedOut' }, true);
+        // Drops the password-only token of a sign-in that was abandoned.
+        if (identity) {
+          void auth.signOut();
+        }
       }
       return;
     }

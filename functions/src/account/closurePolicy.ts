@@ -7,13 +7,15 @@ export interface ClosureRule {
   archiveAs?: RecordCategory;
 }
 
-/** What closing an account does to its documents. The ledger is untouched. */
+/** What closing an account does to its documents. Ledger and payouts stay. */
 export const CLOSURE_POLICY: ClosureRule[] = [
   { collection: 'addressBook' },
   { collection: 'bankAccountClaims' },
+  { collection: 'depositRoutes' },
   { collection: 'deviceTokens' },
   { collection: 'mfaLockouts' },
   { collection: 'notifications' },
+  { collection: 'portfolioHistories' },
   { collection: 'priceAlerts' },
   { collection: 'sessions' },
   { collection: 'signInEvents' },

@@ -1,5 +1,8 @@
 import type { DevAccount } from '../../../dev/accounts/createAccount';
-import { signInWithCustomToken } from '../../../dev/accounts/identityToolkit';
+import {
+  confirmPasswordReset,
+  signInWithCustomToken,
+} from '../../../dev/accounts/identityToolkit';
 import { getRemainingStepMs } from '../../../dev/accounts/totpStep';
 import { waitUntil } from '../../../dev/environment/waitUntil';
 import { createCallFunction } from '../../../dev/server/createCallFunction';
@@ -55,15 +58,18 @@ export async function readMailSubjects(exchange: HostedExchange) {
   return outbox.map(mail => mail.subject);
 }
 
-/** Changes the password in Auth alone, as a reset e-mail does. */
+/** Resets the password through an e-mail link, which calls no function. */
 export async function resetPasswordInAuth(
   { dependencies: { auth } }: HostedExchange,
-  { userId, password }: DevAccount,
+  { userId, email, password }: DevAccount,
 ) {
   const { metadata } = await auth.getUser(userId);
   await waitUntil(
     'the Auth user is past its 2 s creation tolerance',
     () => Date.now() >= Date.parse(metadata.creationTime) + 3000,
   );
-  await auth.updateUser(userId, { password });
+  await confirmPasswordReset(
+    await auth.generatePasswordResetLink(email),
+    password,
+  );
 }
