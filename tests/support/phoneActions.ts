@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(
@@ -14,7 +14,12 @@ export async function typeText(label: string, text: string): Promise<void> {
 
 /** Enters digits and points on the in-app keypad. */
 export async function typeOnKeypad(text: string): Promise<void> {
-  for (const key of text) {
-    await pressControl(key === '.' ? 'Decimal point' : key);
+  for (const character of text) {
+    // By label: a query by role is much slower on a full screen.
+    const key = await screen.findByLabelText(
+      character === '.' ? 'Decimal point' : character,
+    );
+    await waitFor(() => expect(key).toBeEnabled());
+    fireEvent.press(key);
   }
 }
