@@ -8,28 +8,34 @@ import { getDocumentRef } from '../core/firestore';
 /** Auth also sets `tokensValidAfterTime` when it creates the user. */
 const CREATION_TOLERANCE_MS = 2 * SECOND_MS;
 
-/**
- * Returns when Auth last revoked the user's tokens, which it does for every
- * password change, including those by reset e-mail and by the client SDK.
- */
-export async function readTokenRevocationTime(
-  { auth }: Pick<ServerDependencies, 'auth'>,
-  userId: string,
-): Promise<EpochMs | undefined> {
+type AuthDependency = Pick<ServerDependencies, 'auth'>;
+
+async function readAuthTimes({ auth }: AuthDependency, userId: string) {
   const [authUser] = (await auth.getUsers([{ uid: userId }])).users;
   if (!authUser || authUser.disabled) {
     throw new RefusalError('sign_in_required');
   }
   const { creationTime } = authUser.metadata;
-  const revokedAt = Date.parse(authUser.tokensValidAfterTime ?? creationTime);
-  return revokedAt - Date.parse(creationTime) > CREATION_TOLERANCE_MS
-    ? revokedAt
-    : undefined;
+  const validAfter = Date.parse(authUser.tokensValidAfterTime ?? creationTime);
+  const isRevocation =
+    validAfter - Date.parse(creationTime) > CREATION_TOLERANCE_MS;
+  return { validAfter, revokedAt: isRevocation ? validAfter : undefined };
+}
+
+/**
+ * Returns when Auth last revoked the user's tokens, which it does for every
+ * password change, including those by reset e-mail and by the client SDK.
+ */
+export async function readTokenRevocationTime(
+  dependencies: AuthDependency,
+  userId: string,
+): Promise<EpochMs | undefined> {
+  return (await readAuthTimes(dependencies, userId)).revokedAt;
 }
 
 /** Returns the time of the latest password change by any route, if any. */
 export async function readPasswordChangeTime(
-  dependencies: Pick<ServerDependencies, 'auth'>,
+  dependencies: AuthDependency,
   user: User,
 ): Promise<EpochMs | undefined> {
   const changeTimes = [
@@ -64,10 +70,10 @@ export async function verifyPasswordToken(
   dependencies: ServerDependencies,
   { userId, token }: PasswordCaller,
 ): Promise<EpochMs | undefined> {
-  const revokedAt = await readTokenRevocationTime(dependencies, userId);
+  const { validAfter, revokedAt } = await readAuthTimes(dependencies, userId);
   if (
     token.firebase.sign_in_provider !== 'password' ||
-    token.auth_time * SECOND_MS < (revokedAt ?? 0)
+    token.auth_time * SECOND_MS < validAfter
   ) {
     throw new RefusalError('sign_in_required');
   }

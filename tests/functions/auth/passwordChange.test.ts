@@ -1,4 +1,8 @@
-import { readPasswordChangeTime } from '../../../functions/src/auth/passwordChangeTime';
+import { signInWithPassword } from '../../../dev/accounts/identityToolkit';
+import {
+  readPasswordChangeTime,
+  verifyPasswordToken,
+} from '../../../functions/src/auth/passwordChangeTime';
 import { requireDocument } from '../../../functions/src/core/firestore';
 import {
   startHostedExchange,
@@ -38,6 +42,17 @@ async function readChangeTime() {
 
 it('reports no password change for a new account', async () => {
   expect(await readChangeTime()).toBeUndefined();
+});
+
+it('refuses a password token that is older than a recreated Auth user', async () => {
+  const { dependencies } = exchange;
+  const idToken = await signInWithPassword(user.email, user.password);
+  const claims = await dependencies.auth.verifyIdToken(idToken);
+  const token = { ...claims, auth_time: claims.auth_time - 600 };
+
+  await expect(
+    verifyPasswordToken(dependencies, { userId: user.userId, token }),
+  ).rejects.toMatchObject({ code: 'sign_in_required' });
 });
 
 describe('changePassword', () => {
