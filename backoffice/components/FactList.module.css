@@ -20,5 +20,6 @@
     font-weight: 500;
     overflow-wrap: anywhere;
     text-align: right;
+    text-wrap: balance;
   }
 }

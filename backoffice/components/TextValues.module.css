@@ -35,6 +35,7 @@
     font-family: inherit;
     font-variant-numeric: tabular-nums;
     overflow-wrap: anywhere;
+    text-wrap: balance;
   }
 
   button {

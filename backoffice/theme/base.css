@@ -12,6 +12,8 @@ body {
     14px/1.5 Pretendard,
     system-ui,
     sans-serif;
+  /* Pretendard would draw the x of 0x12 as a multiplication sign. */
+  font-variant-ligatures: no-contextual;
   -webkit-font-smoothing: antialiased;
 }
 
