@@ -73,3 +73,17 @@ it('discards only unassigned addresses', async () => {
     }),
   ).toEqual({ discardedCount: 2 });
 });
+
+it('imports a full batch of 2,000 addresses', async () => {
+  const addresses = Array.from({ length: 2000 }, (_, index) =>
+    generateAddress('bitcoin', index),
+  );
+
+  expect((await importAddresses(...addresses)).importedCount).toBe(2000);
+});
+
+it('refuses 2,001 addresses', async () => {
+  await expect(
+    importAddresses(...Array(2001).fill(BTC_ADDRESS)),
+  ).rejects.toMatchObject({ code: 'address_import_too_large' });
+});
