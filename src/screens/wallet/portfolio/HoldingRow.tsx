@@ -61,7 +61,7 @@ export const HoldingRow = memo(function HoldingRow({
             <Column>
               <AppText size={13} color="textMuted">
                 {maskAmount(formatAssetAmount(qty, symbol))}
-              </AppText>{' '}
+              </AppText>
               {avgCostKrw !== undefined && (
                 <AppText size={13} color="textMuted">
                   {t('wallet.averageCost', {
