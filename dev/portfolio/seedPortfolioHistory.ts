@@ -17,6 +17,7 @@ import { KRW } from '../../domain/reference/types';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { getDocumentRef, readQuery } from '../../functions/src/core/firestore';
 import { TEST_LOGINS } from '../accounts/testLogins';
+import { seedFundingTransfers } from './seedFundingTransfers';
 
 const CANDLE_PAGE_COUNT = 3;
 
@@ -59,6 +60,9 @@ export async function seedPortfolioHistory(
 ): Promise<void> {
   for (const userId of userIds) {
     const balances = await readQuery(dependencies, queryUserBalances(userId));
+    await Promise.all(
+      balances.map(balance => seedFundingTransfers(dependencies, balance)),
+    );
     const points = [
       ...(await readPastValues(dependencies, balances, '1d')),
       ...(await readPastValues(dependencies, balances, '1h')),
