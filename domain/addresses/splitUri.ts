@@ -11,7 +11,7 @@ export interface UriParts {
 /** Some wallets write `//` after the scheme. */
 const URI_PATTERN = /^([a-z+]+):(?:\/\/)?([^?]*)\??(.*)$/i;
 
-/** React Native's `URLSearchParams` throws on a malformed percent escape. */
+/** `URLSearchParams` would turn a malformed escape into a different memo. */
 function hasValidEscapes(query: string): boolean {
   try {
     decodeURIComponent(query);

@@ -2,6 +2,7 @@ import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/theme';
 import {
   MAX_FONT_SCALE,
+  MONOSPACE_FONT_FAMILY,
   fontFamilies,
   lineHeights,
   type FontSize,
@@ -14,6 +15,8 @@ export interface AppTextProps extends TextProps {
   weight?: FontWeight;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+  /** For text that is compared character by character. Ignores `weight`. */
+  monospace?: boolean;
 }
 
 /** The app's only text element. Figures are tabular, so columns align. */
@@ -22,6 +25,7 @@ export function AppText({
   weight = 400,
   color = 'text',
   align,
+  monospace,
   style,
   ...textProps
 }: AppTextProps) {
@@ -35,7 +39,7 @@ export function AppText({
         {
           flexShrink: 1,
           color: colors[color],
-          fontFamily: fontFamilies[weight],
+          fontFamily: monospace ? MONOSPACE_FONT_FAMILY : fontFamilies[weight],
           fontSize: size,
           lineHeight: lineHeights[size],
           fontVariant: ['tabular-nums'],

@@ -41,7 +41,7 @@ export function CopyableField({
             <AppText size={13} color="textMuted">
               {label}
             </AppText>
-            <AppText size={16} weight={600}>
+            <AppText size={16} monospace>
               {displayValue}
             </AppText>
           </Column>

@@ -10,6 +10,8 @@ interface KeyValueRowProps {
   valueColor?: ColorName;
   /** For the total of a group of rows. */
   emphasized?: boolean;
+  /** For a value that is an address or an id. */
+  monospace?: boolean;
   beforeValue?: ReactNode;
   afterValue?: ReactNode;
 }
@@ -20,6 +22,7 @@ export function KeyValueRow({
   value,
   valueColor,
   emphasized,
+  monospace,
   beforeValue,
   afterValue,
 }: KeyValueRowProps) {
@@ -43,6 +46,7 @@ export function KeyValueRow({
           <AppText
             weight={emphasized ? 700 : 500}
             color={valueColor}
+            monospace={monospace}
             align="right"
           >
             {value}

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export type Spacing = 0 | 2 | 4 | 8 | 12 | 16 | 24 | 32;
 
 export const PAGE_MARGIN = 20;
@@ -24,6 +26,15 @@ export const fontFamilies = {
   600: 'Pretendard-SemiBold',
   700: 'Pretendard-Bold',
 };
+
+/**
+ * For addresses, keys and ids. Pretendard draws an x between digits as ×, and
+ * its I and l look alike.
+ */
+export const MONOSPACE_FONT_FAMILY = Platform.select({
+  ios: 'Menlo',
+  default: 'monospace',
+});
 
 export type FontSize = keyof typeof lineHeights;
 export type FontWeight = keyof typeof fontFamilies;

@@ -35,11 +35,13 @@ export function SavedAddressSummary({
       </Row>
       <InsetPanel>
         <KeyValueRow
+          monospace
           label={t('transfers.destination.address')}
           value={abbreviateAddress(entry.address)}
         />
         {entry.memo !== undefined && (
           <KeyValueRow
+            monospace
             label={t(`transfers.${memoKind}.label`)}
             value={entry.memo}
           />

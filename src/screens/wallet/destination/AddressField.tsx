@@ -7,6 +7,7 @@ import { validateAddress } from '../../../../domain/addresses/validateAddress';
 import type { DecimalString } from '../../../../domain/money/decimal';
 import { NETWORK_NAMES } from '../../../../domain/reference/networkNames';
 import type { Asset } from '../../../../domain/reference/types';
+import { AppText } from '../../../components/AppText';
 import { ChoiceChip } from '../../../components/ChoiceChip';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
@@ -16,6 +17,7 @@ import { useServices } from '../../../hooks/useServices';
 import { translateFieldError } from '../../../i18n/translateError';
 import { AddressScanSheet } from './AddressScanSheet';
 import type { DestinationValues } from './destinationForm';
+import { getIdentifierInputProps } from './identifierInput';
 import { useDestinationInput } from './useDestinationInput';
 
 interface AddressFieldProps {
@@ -68,10 +70,7 @@ export function AddressField({
         }
         onBlur={field.onBlur}
         error={translateFieldError(t, fieldState.error)}
-        hint={result.isValid ? groupAddress(result.address) : undefined}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
+        {...getIdentifierInputProps(field.value)}
         trailing={
           <IconButton
             icon="qrcode-scan"
@@ -81,6 +80,16 @@ export function AddressField({
           />
         }
       />
+      {result.isValid && (
+        <AppText
+          monospace
+          size={13}
+          color="success"
+          style={{ paddingHorizontal: 4 }}
+        >
+          {groupAddress(result.address)}
+        </AppText>
+      )}
       <Row gap={8}>
         <ChoiceChip
           label={t('transfers.destination.paste')}

@@ -7,6 +7,7 @@ import { FormTextField } from '../../../components/FormTextField';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import type { DestinationValues } from './destinationForm';
+import { getIdentifierInputProps } from './identifierInput';
 import { getMemoKind } from './memoKind';
 
 /** A memo, or the explicit choice to send without one. */
@@ -45,9 +46,7 @@ export function MemoFields({ asset }: { asset: Asset }) {
           label={t(`transfers.${kind}.label`)}
           placeholder={t('transfers.destination.memoPlaceholder')}
           keyboardType={kind === 'tag' ? 'number-pad' : 'default'}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
+          {...getIdentifierInputProps(memo)}
         />
       )}
       <Checkbox

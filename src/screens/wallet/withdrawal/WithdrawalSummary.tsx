@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { abbreviateAddress } from '../../../../domain/addresses/formatAddress';
 import type { BankAccount } from '../../../../domain/reference/banks';
-import type { Asset } from '../../../../domain/reference/types';
+import { KRW, type Asset } from '../../../../domain/reference/types';
 import { InsetPanel } from '../../../components/Card';
 import { KeyValueRow } from '../../../components/KeyValueRow';
 import { Notice } from '../../../components/Notice';
@@ -26,16 +26,26 @@ export function WithdrawalSummary({
 }: WithdrawalSummaryProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const recipient = draft.address
-    ? abbreviateAddress(draft.address)
-    : bankAccount && formatMaskedBankAccount(bankAccount, language);
   return (
     <>
       <InsetPanel gap={4}>
-        <KeyValueRow label={t('transfers.to')} value={recipient ?? ''} />
+        {draft.address !== undefined && (
+          <KeyValueRow
+            monospace
+            label={t('transfers.to')}
+            value={abbreviateAddress(draft.address)}
+          />
+        )}
+        {asset.symbol === KRW && bankAccount && (
+          <KeyValueRow
+            label={t('transfers.to')}
+            value={formatMaskedBankAccount(bankAccount, language)}
+          />
+        )}
         {asset.needsMemo && (
           <KeyValueRow
             label={t(`transfers.${getMemoKind(asset)}.label`)}
+            monospace={draft.memo !== undefined}
             value={draft.memo ?? t('transfers.withdrawal.noMemo')}
           />
         )}
