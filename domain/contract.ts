@@ -120,9 +120,14 @@ export type AppErrorCode = AnyAreaContract['errorCodes'][number];
 export type StaffErrorCode = AnyAreaContract['staffErrorCodes'][number];
 export type ErrorCode = AppErrorCode | StaffErrorCode;
 
-const errorCodes = new Set<unknown>(
-  areaContracts.flatMap(area => [...area.errorCodes, ...area.staffErrorCodes]),
+export const APP_ERROR_CODES = areaContracts.flatMap<AppErrorCode>(
+  area => area.errorCodes,
 );
+
+const errorCodes = new Set<unknown>([
+  ...APP_ERROR_CODES,
+  ...areaContracts.flatMap<StaffErrorCode>(area => area.staffErrorCodes),
+]);
 
 export function isErrorCode(value: unknown): value is ErrorCode {
   return errorCodes.has(value);

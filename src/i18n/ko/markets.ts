@@ -34,8 +34,8 @@ export const markets: typeof english = {
   allOrders: '미체결 주문 전체 보기',
   book: {
     title: '호가',
-    bid: '매수 잔량',
-    ask: '매도 잔량',
+    bid: '매수 잔량 ({{symbol}})',
+    ask: '매도 잔량 ({{symbol}})',
     spread: '스프레드 {{spread}}',
     level: {
       buy: '매수 호가 {{price}}, 잔량 {{qty}}',

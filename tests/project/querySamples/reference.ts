@@ -1,0 +1,3 @@
+import { queryAssets, queryMarkets } from '../../../domain/reference/queries';
+
+export default { queryAssets: [queryAssets()], queryMarkets: [queryMarkets()] };
