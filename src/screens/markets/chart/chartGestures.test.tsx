@@ -129,6 +129,16 @@ describe('pan', () => {
     expect(getVisibleDays().first).toBe(199);
   });
 
+  it('pans into candles that were paged in', async () => {
+    const { updateCandles } = renderChart(createDayCandles(0, 299));
+    await panChart(3000);
+    updateCandles(createDayCandles(-300, 299));
+
+    await panChart(745);
+
+    expect(getVisibleDays().first).toBe(-100);
+  });
+
   it('follows new candles again after "Return to now"', async () => {
     const { updateCandles } = renderChart(createDayCandles(0, 299));
     await panChart(300);

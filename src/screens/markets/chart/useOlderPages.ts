@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import type { CandleSeriesKey } from '../../../../domain/marketData/candlePages';
 import { queryCandlePages } from '../../../../domain/marketData/queries';
 import type { CandlePage } from '../../../../domain/marketData/types';
@@ -21,6 +21,7 @@ export function useOlderPages(
   livePages: readonly CandlePage[] | undefined,
 ) {
   const { database } = useServices();
+  const [isRequested, setIsRequested] = useState(false);
   const firstCursor = getOlderCursor(livePages);
   const { data, error, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: ['olderCandlePages', series, firstCursor],
@@ -28,12 +29,17 @@ export function useOlderPages(
       database.readQuery(queryCandlePages(series, PAGES_PER_READ, pageParam)),
     initialPageParam: firstCursor,
     getNextPageParam: getOlderCursor,
-    enabled: false,
+    enabled: isRequested,
+    staleTime: Infinity,
+    gcTime: 0,
   });
-  const loadMore = useCallback(
-    () => void fetchNextPage({ cancelRefetch: false }),
-    [fetchNextPage],
-  );
+  const loadMore = useCallback(() => {
+    if (isRequested) {
+      void fetchNextPage({ cancelRefetch: false });
+    } else {
+      setIsRequested(true);
+    }
+  }, [isRequested, fetchNextPage]);
   return {
     pageGroups: data?.pages,
     hasMore: getOlderCursor(data?.pages.at(-1) ?? livePages) !== undefined,

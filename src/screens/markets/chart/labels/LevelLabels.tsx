@@ -29,13 +29,8 @@ export function LevelLabels({ model, levelLayout }: LevelLabelsProps) {
   ];
   return (
     <>
-      {levelLayout.rows.map(({ y, levels }) => (
-        <LabelRow
-          key={getPriceLevelKey(levels[0])}
-          y={y}
-          left={LEGEND_MARGIN}
-          gap={4}
-        >
+      {levelLayout.rows.map(({ y, levels }, index) => (
+        <LabelRow key={index} y={y} left={LEGEND_MARGIN} gap={4}>
           {levels.slice(0, MAX_LABELS_PER_ROW).map(level => (
             <ChartText
               key={getPriceLevelKey(level)}
