@@ -19,6 +19,8 @@ import { startNetworkProxy } from '../../dev/network/startNetworkProxy';
 import { createApp } from '../../src/createApp';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { RootRoutes } from '../../src/navigation/routes';
+import { WELCOME_SEEN_SETTING } from '../../src/screens/auth/welcome/welcomeSetting';
+import { createDeviceSettingsStore } from '../../src/stores/deviceSettingsStore';
 import type { TestSession } from './TestExchange';
 
 interface LaunchOptions {
@@ -26,6 +28,8 @@ interface LaunchOptions {
   user?: TestSession;
   /** Pass the device of an earlier launch to restart the app on it. */
   device?: FakeDeviceServices;
+  /** Opens on Welcome instead of Markets, unless `device` has seen it. */
+  isFirstLaunch?: boolean;
   /** Runs before the first render, for example to set the device's clock. */
   configure?: (services: DevServices) => unknown;
 }
@@ -36,16 +40,26 @@ let closeRunningApp: (() => Promise<void>) | undefined;
 
 afterEach(() => closeRunningApp?.());
 
+async function markWelcomeSeen({ storage }: FakeDeviceServices) {
+  const settings = createDeviceSettingsStore(storage);
+  await settings.persist.rehydrate();
+  await settings.setState({ [WELCOME_SEEN_SETTING.key]: true });
+}
+
 /** Renders the phone's component tree against the emulators. */
 export async function launchApp({
   user,
   device = createFakeDeviceServices(),
+  isFirstLaunch,
   configure,
 }: LaunchOptions = {}) {
   await closeRunningApp?.();
   const network = await startNetworkProxy();
   const appName = randomUUID();
   const services = createDevServices({ ports: network.ports, device, appName });
+  if (!isFirstLaunch) {
+    await markWelcomeSeen(device);
+  }
   await configure?.(services);
   if (user) {
     await services.auth.signInWithCustomToken(user.customToken);
