@@ -1,15 +1,18 @@
-import { isErrorCode } from '../../domain/contract';
+import { isErrorCode, type StaffErrorCode } from '../../domain/contract';
 import { RefusalError, toRefusalError } from '../../domain/core/RefusalError';
 import { COMMUNITY_ERROR_MESSAGES } from '../pages/community/errorMessages';
 import { TRANSFER_ERROR_MESSAGES } from '../pages/transfers/errorMessages';
 import { COMMON_ERROR_MESSAGES } from './commonErrorMessages';
 import type { ErrorMessages } from './types';
 
+/** Only the sender of a transfer event can receive the excluded code. */
+type RequiredErrorCode = Exclude<StaffErrorCode, 'signature_invalid'>;
+
 const ERROR_MESSAGES: ErrorMessages = {
   ...COMMON_ERROR_MESSAGES,
   ...TRANSFER_ERROR_MESSAGES,
   ...COMMUNITY_ERROR_MESSAGES,
-};
+} satisfies Record<RequiredErrorCode, unknown>;
 
 export function describeError(error: unknown): string {
   const { code, details } = toRefusalError(error);

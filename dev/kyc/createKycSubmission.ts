@@ -4,7 +4,8 @@ import type { PhotoPurpose } from '../../domain/photos/types';
 import { findBank } from '../../domain/reference/banks';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { getDocumentRef } from '../../functions/src/core/firestore';
-import { SPECIMEN_JPEGS, uploadFile } from '../photos/uploadFile';
+import { writePhotoFile } from '../photos/photoFiles';
+import { SPECIMEN_JPEGS } from '../photos/uploadFile';
 
 export const SAMPLE_IDENTITY_DETAILS = {
   legalName: 'Sample Applicant',
@@ -15,15 +16,12 @@ export const SAMPLE_IDENTITY_DETAILS = {
 };
 
 async function storeSpecimenPhoto(
-  { firestore, photoStorage, clock }: ServerDependencies,
+  { firestore, clock }: ServerDependencies,
   userId: string,
   purpose: PhotoPurpose,
 ): Promise<string> {
   const id = randomUUID();
-  await uploadFile(
-    await photoStorage.createUploadTarget(id),
-    SPECIMEN_JPEGS[purpose],
-  );
+  await writePhotoFile(id, SPECIMEN_JPEGS[purpose]);
   await getDocumentRef(firestore, 'photos', id).set({
     id,
     userId,

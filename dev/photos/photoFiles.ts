@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { getPortOffset, getPorts } from '../environment/processEnvironment';
@@ -6,6 +7,14 @@ export const PHOTO_BUCKET_NAME = 'demo-naru-photos';
 
 export function getPhotoDirectory(): string {
   return path.resolve('.dev-data', `photos-${getPortOffset()}`);
+}
+
+/** Stores a photo's file without an upload. */
+export function writePhotoFile(
+  photoRef: string,
+  content: Buffer,
+): Promise<void> {
+  return writeFile(path.join(getPhotoDirectory(), `${photoRef}.jpg`), content);
 }
 
 /** Processes with different working directories share this file. */

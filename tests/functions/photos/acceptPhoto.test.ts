@@ -1,6 +1,4 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { getPhotoDirectory } from '../../../dev/photos/photoFiles';
+import { writePhotoFile } from '../../../dev/photos/photoFiles';
 import { acceptPhoto } from '../../../functions/src/photos/acceptPhoto';
 import { deleteUnusedPhotos } from '../../../functions/src/photos/deleteUnusedPhotos';
 import {
@@ -79,8 +77,7 @@ describe('acceptPhoto', () => {
     'refuses a stored file of $sizeBytes bytes',
     async ({ sizeBytes, code }) => {
       const { photoRef } = await requestPhotoUpload(user, 'selfie');
-      const file = path.join(getPhotoDirectory(), `${photoRef}.jpg`);
-      await writeFile(file, Buffer.alloc(sizeBytes));
+      await writePhotoFile(photoRef, Buffer.alloc(sizeBytes));
 
       await expect(acceptSelfie(photoRef)).rejects.toMatchObject({ code });
     },
