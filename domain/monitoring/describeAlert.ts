@@ -4,7 +4,7 @@ import { MIN_COLD_STORAGE_PCT } from '../transfers/custodyReport';
 import type { AlertCondition, Mismatch } from './types';
 
 /** English for staff. The e-mail and the back office show the same text. */
-export interface AlertDescription {
+interface AlertDescription {
   title: string;
   details: string[];
   nextStep: string;

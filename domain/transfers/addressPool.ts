@@ -6,7 +6,7 @@ export const MAX_IMPORTED_ADDRESSES = 2000;
 const MIN_AVAILABLE_ADDRESSES = 20;
 
 /** The assets of one network share a pool, and so a user's address. */
-export interface AddressPool {
+interface AddressPool {
   network: Network;
   symbols: string[];
   /** Users share an address, and a memo tells their deposits apart. */

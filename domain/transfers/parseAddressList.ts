@@ -6,7 +6,7 @@ import { validatePoolAddress } from './addressPool';
 /** Longer than any word of a heading, and shorter than any address. */
 const ADDRESS_LIKE_TEXT = /[A-Za-z0-9]{20}/;
 
-export interface AddressListError {
+interface AddressListError {
   lineNumber: number;
   text: string;
   code: AddressErrorCode | 'several_addresses_on_line';

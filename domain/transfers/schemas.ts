@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { assetSymbolSchema, positiveDecimalSchema } from '../core/schemas';
 
 export const MAX_ADDRESS_BOOK_ENTRIES = 100;
-export const MAX_ADDRESS_LABEL_LENGTH = 40;
+const MAX_ADDRESS_LABEL_LENGTH = 40;
 export const MAX_OWNER_NAME_LENGTH = 100;
 
 /** Bounds only: the asset's network decides whether the text is valid. */

@@ -23,7 +23,7 @@ export const BTC_WITHDRAWAL = {
 };
 
 /** Needs no review. */
-export const KRW_WITHDRAWAL = {
+const KRW_WITHDRAWAL = {
   symbol: 'KRW',
   amount: '100000',
   quotedFee: '1000',
