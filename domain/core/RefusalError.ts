@@ -24,5 +24,7 @@ export function toRefusalError(error: unknown): RefusalError {
 
 /** True if the call may have committed, so a retry must reuse its key. */
 export function isOutcomeUnknown({ code }: RefusalError): boolean {
-  return ['timeout', 'no_response', 'unexpected_error'].includes(code);
+  return ['timeout', 'no_response', 'server_busy', 'unexpected_error'].includes(
+    code,
+  );
 }

@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, useState } from 'react';
+import { useCoverParentView } from './CoverableView';
 import {
   SHEET_CLOSE_DURATION_MS,
   SheetPanel,
@@ -27,6 +28,8 @@ export function Sheet(props: SheetProps) {
   } else if (!isOpen && shown?.isOpen) {
     setShown({ ...shown, isOpen: false });
   }
+
+  useCoverParentView(isOpen);
 
   useEffect(() => {
     if (isOpen || !shown) {

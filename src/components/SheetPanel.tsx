@@ -21,6 +21,7 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { PAGE_MARGIN, radius } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { CoverableView } from './CoverableView';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 
@@ -99,7 +100,7 @@ export function SheetPanel({
   useAndroidBack(isOpen ? onClose : undefined);
 
   return (
-    <View
+    <CoverableView
       role="dialog"
       aria-modal={isOpen}
       aria-hidden={!isOpen}
@@ -157,7 +158,7 @@ export function SheetPanel({
           )}
         </BottomSheetView>
       </BottomSheet>
-    </View>
+    </CoverableView>
   );
 }
 

@@ -4,6 +4,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { CoverableView } from '../components/CoverableView';
 import { useInitialRoutes } from '../screens/auth/useInitialRoutes';
 import { PushConnector } from '../screens/notifications/PushConnector';
 import type { Theme } from '../theme/theme';
@@ -42,7 +43,9 @@ export function AppNavigation() {
       initialState={{ routes: useInitialRoutes() }}
     >
       <PortalProvider>
-        <RootNavigator />
+        <CoverableView style={{ flex: 1 }}>
+          <RootNavigator />
+        </CoverableView>
         <PushConnector />
       </PortalProvider>
     </NavigationContainer>
