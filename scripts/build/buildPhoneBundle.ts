@@ -27,6 +27,7 @@ export function buildPhoneBundle(platform: 'ios' | 'android'): Artefact {
     '--minify=true',
     `--bundle-output=${outputPath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=build/${platform}-assets`,
   ]);
   runCommand(HERMESC_PATH, [
     '-emit-binary',
