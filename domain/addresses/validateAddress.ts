@@ -21,7 +21,7 @@ import {
 } from './types';
 
 /** The longest valid address, on Cardano, has 103 characters. */
-export const MAX_ADDRESS_LENGTH = 200;
+const MAX_ADDRESS_LENGTH = 200;
 
 const ADDRESS_DECODERS: Record<Network, (text: string) => DecodeResult> = {
   bank: () => createFailure('address_type_unsupported'),

@@ -9,7 +9,7 @@ export interface Destination {
   memo?: string;
 }
 
-export interface DestinationInput extends Destination {
+interface DestinationInput extends Destination {
   /** The user's explicit statement that the recipient needs no memo. */
   hasNoMemo?: boolean;
 }

@@ -6,7 +6,7 @@ import {
   type LastPrices,
 } from './valuation';
 
-export interface AllocationSlice {
+interface AllocationSlice {
   /** Absent for the slice that combines the smallest holdings. */
   symbol?: string;
   valueKrw: DecimalString;

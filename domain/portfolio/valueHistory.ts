@@ -40,7 +40,10 @@ export function addValuePoint(
   return { ...history, hourly: [...hourly, point], daily: [...daily, point] };
 }
 
-/** Uses hourly points if they cover the range or the account's whole life. */
+/**
+ * Returns hourly points if they cover the range or the account's whole life,
+ * and otherwise the closing point of each finished day.
+ */
 export function selectValuePoints(
   { hourly, daily }: PortfolioHistory,
   range: ValueRange,
@@ -51,6 +54,6 @@ export function selectValuePoints(
   const points =
     Math.min(durationMs, historyDurationMs) <= HOURLY_RETENTION_MS
       ? hourly
-      : daily;
+      : daily.filter(({ ts }) => toKstDate(ts) !== toKstDate(now));
   return points.filter(({ ts }) => ts >= now - durationMs && ts < now);
 }

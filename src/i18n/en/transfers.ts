@@ -98,7 +98,7 @@ export const transfers = {
   withdrawal: {
     title: 'Withdraw {{symbol}}',
     withdrawable: 'Withdrawable now',
-    reviewAllowance: 'Left before review (24h)',
+    reviewAllowance: 'Review-free (24h)',
     verifiedAccount: 'Your verified account',
     amount: 'Amount',
     minimum: 'Minimum {{minWithdraw, amount}}',

@@ -20,6 +20,9 @@ import { useValuePoints } from '../hooks/useValuePoints';
 
 const CHART_HEIGHT = 68;
 
+/** Longer gains and losses need a smaller font to share one line. */
+const MAX_REGULAR_PNL_LENGTH = 8;
+
 export function BalanceCard({ holdings }: { holdings: readonly Holding[] }) {
   const { t } = useTranslation();
   const { totalValueKrw, unrealised, unpricedSymbols } = valuePortfolio(
@@ -28,6 +31,7 @@ export function BalanceCard({ holdings }: { holdings: readonly Holding[] }) {
   );
   const { data: points } = useValuePoints('month', totalValueKrw);
   const { data: realised } = useRealisedPnl('all');
+  const pnlSize = unrealised.pnlKrw.length > MAX_REGULAR_PNL_LENGTH ? 13 : 16;
   return (
     <HeroCard>
       <Column gap={2}>
@@ -41,33 +45,37 @@ export function BalanceCard({ holdings }: { holdings: readonly Holding[] }) {
           </AppText>
         )}
       </Column>
-      <View style={styles.chart}>
-        {points && <ValueChart points={points} height={CHART_HEIGHT} />}
-      </View>
-      <SplitRow>
-        <Column style={styles.unrealised}>
-          <AppText size={12} color="textMuted">
-            {t('wallet.unrealised')}
-          </AppText>
-          <PnlText pnl={unrealised} hasUnit={false} size={16} />
-        </Column>
+      {holdings.length > 0 && (
         <>
-          <AppText size={12} color="textMuted">
-            {t('wallet.realised')}
-          </AppText>
-          {realised ? (
-            <PnlText
-              pnl={{ pnlKrw: realised.totalKrw }}
-              hasUnit={false}
-              size={16}
-            />
-          ) : (
-            <AppText size={16} color="textMuted">
-              –
-            </AppText>
-          )}
+          <View style={styles.chart}>
+            {points && <ValueChart points={points} height={CHART_HEIGHT} />}
+          </View>
+          <SplitRow>
+            <Column style={styles.unrealised}>
+              <AppText size={12} color="textMuted">
+                {t('wallet.unrealised')}
+              </AppText>
+              <PnlText pnl={unrealised} hasUnit={false} size={pnlSize} />
+            </Column>
+            <>
+              <AppText size={12} color="textMuted">
+                {t('wallet.realised')}
+              </AppText>
+              {realised ? (
+                <PnlText
+                  pnl={{ pnlKrw: realised.totalKrw }}
+                  hasUnit={false}
+                  size={pnlSize}
+                />
+              ) : (
+                <AppText size={pnlSize} color="textMuted">
+                  –
+                </AppText>
+              )}
+            </>
+          </SplitRow>
         </>
-      </SplitRow>
+      )}
     </HeroCard>
   );
 }

@@ -24,11 +24,7 @@ export function AmountKeypad({ asset }: { asset: Asset }) {
   }
 
   function appendKeys(keys: string) {
-    const nextDigits = [...keys].reduce(
-      (result, key) => appendAmountKey(result, key, asset.decimals),
-      digits,
-    );
-    setDigits(nextDigits);
+    setDigits(appendAmountKey(digits, keys, asset.decimals));
   }
 
   return (

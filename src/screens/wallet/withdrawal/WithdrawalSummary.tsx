@@ -4,12 +4,11 @@ import type { BankAccount } from '../../../../domain/reference/banks';
 import { KRW, type Asset } from '../../../../domain/reference/types';
 import { InsetPanel } from '../../../components/Card';
 import { KeyValueRow } from '../../../components/KeyValueRow';
-import { Notice } from '../../../components/Notice';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { formatMaskedBankAccount } from '../../../i18n/formatBankAccount';
 import { getMemoKind } from '../destination/memoKind';
-import { describeReviewReasons } from '../transfers/transferText';
 import { CostRows } from './CostRows';
+import { ReviewNotice } from './ReviewNotice';
 import type { QuotedWithdrawal } from './useWithdrawalSubmission';
 
 interface WithdrawalSummaryProps extends QuotedWithdrawal {
@@ -51,15 +50,7 @@ export function WithdrawalSummary({
         )}
         <CostRows symbol={asset.symbol} amount={draft.amount} fee={quote.fee} />
       </InsetPanel>
-      {quote.reviewReasons.length > 0 ? (
-        <Notice
-          icon="shield-search"
-          title={t('transfers.withdrawal.reviewTitle')}
-          message={describeReviewReasons(t, quote.reviewReasons)}
-        />
-      ) : (
-        <Notice tone="success" message={t('transfers.withdrawal.noReview')} />
-      )}
+      <ReviewNotice reasons={quote.reviewReasons} />
     </>
   );
 }
