@@ -4,7 +4,7 @@ import type { CallableAccess } from '../../../domain/core/contractTypes';
 import { RefusalError } from '../../../domain/core/RefusalError';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { ServerDependencies } from './dependencies';
-import { getDocumentRef } from './firestore';
+import { readCoalescedDocument } from './readCoalescedDocument';
 
 /** Has proved the password; `token.sessionId` has not been checked. */
 export interface PasswordCaller {
@@ -34,12 +34,10 @@ export async function authorizeCaller(
     throw new RefusalError('session_required');
   }
 
-  const [sessionSnapshot, userSnapshot] = await firestore.getAll(
-    getDocumentRef(firestore, 'sessions', token.sessionId),
-    getDocumentRef(firestore, 'users', userId),
-  );
-  const session = sessionSnapshot?.data() as Session | undefined;
-  const user = userSnapshot?.data() as User | undefined;
+  const [session, user] = await Promise.all([
+    readCoalescedDocument(firestore, 'sessions', token.sessionId),
+    readCoalescedDocument(firestore, 'users', userId),
+  ]);
   if (!user || session?.userId !== userId || session.expiresAt <= clock.now()) {
     throw new RefusalError('session_required');
   }
