@@ -5,10 +5,8 @@ import {
 import type { Order, OrderTerms } from '../../domain/trading/types';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { requireDocument } from '../../functions/src/core/firestore';
-import {
-  createCommandQueue,
-  toUserCommand,
-} from '../../functions/src/trading/executeOrderCommands';
+import { createCommandQueue } from '../../functions/src/trading/executeOrderCommands';
+import { toUserCommand } from '../../functions/src/trading/toUserCommand';
 import { toPlaceCommand } from './toPlaceCommand';
 
 /** Runs commands through the server's order path, without a session or HTTP. */

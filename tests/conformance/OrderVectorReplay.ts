@@ -1,11 +1,11 @@
 import { getBaseSymbol } from '../../domain/reference/marketId';
 import type { ParsedOrderCommand } from '../../domain/trading/commands';
 import type { Order, Side } from '../../domain/trading/types';
+import { createCommandQueue } from '../../functions/src/trading/executeOrderCommands';
 import {
-  createCommandQueue,
   deriveOrderId,
   toUserCommand,
-} from '../../functions/src/trading/executeOrderCommands';
+} from '../../functions/src/trading/toUserCommand';
 import type { TestExchange, TestUser } from '../support/TestExchange';
 
 type VectorCommand = { userRef: string; orderRef: string } & (

@@ -129,7 +129,7 @@ export function previewOrder(
   return {
     ...projection,
     ...getOrderReceipt(filledOrder),
-    ...previewHolding(fills, context),
+    ...(fills.length > 0 && previewHolding(fills, context)),
     rejectReason: rejectReason ?? projection.rejectReason,
     liquidity: filledOrder.liquidity,
     avgFillPrice: filledOrder.avgFillPrice,
