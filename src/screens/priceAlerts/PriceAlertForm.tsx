@@ -44,43 +44,34 @@ export function PriceAlertForm({
   const maxDecimals = new Decimal(market.tickSize).decimalPlaces();
 
   function enterKeys(keys: string) {
-    changeText(
-      [...keys].reduce(
-        (result, key) => appendAmountKey(result, key, maxDecimals),
-        text,
-      ),
-    );
+    changeText(appendAmountKey(text, keys, maxDecimals));
   }
 
   return (
     <SheetBody
       footer={
-        <>
-          <ErrorNotice error={form.error} />
-          {form.pasteError && (
-            <Notice
-              tone="error"
-              message={translateErrorCode(t, form.pasteError)}
-            />
-          )}
-          <Row gap={12}>
-            <Button
-              fill
-              variant="secondary"
-              label={t('priceAlerts.showList')}
-              onPress={onShowList}
-            />
-            <Button
-              fill
-              label={t('priceAlerts.create')}
-              disabled={!form.condition}
-              isLoading={form.isSubmitting}
-              onPress={form.submitAlert}
-            />
-          </Row>
-        </>
+        <Row gap={12}>
+          <Button
+            fill
+            variant="secondary"
+            label={t('priceAlerts.showList')}
+            onPress={onShowList}
+          />
+          <Button
+            fill
+            label={t('priceAlerts.create')}
+            disabled={!form.condition}
+            isLoading={form.isSubmitting}
+            onPress={form.submitAlert}
+          />
+        </Row>
       }
     >
+      {/* Above the keypad, which then stays in position as the sheet grows. */}
+      <ErrorNotice error={form.error} />
+      {form.pasteError && (
+        <Notice tone="error" message={translateErrorCode(t, form.pasteError)} />
+      )}
       <AlertPriceDisplay form={form} market={market} />
       {lastPrice !== undefined && (
         <Row gap={8}>

@@ -5,7 +5,7 @@ import { radius, size } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
 import type { LayerProps } from './layerProps';
 
-const BUTTON_SIZE = 32;
+const BUTTON_SIZE = 28;
 const HIT_SLOP = (size.touchTarget - BUTTON_SIZE) / 2;
 
 /** Sits in the price axis beside the volume pane, where it covers nothing. */
@@ -24,8 +24,8 @@ export function ReturnToLiveButton({
       style={[
         styles.button,
         {
-          left: frame.plotWidth + HIT_SLOP / 2,
-          top: model.layout.volumePane.bottom - BUTTON_SIZE - HIT_SLOP,
+          left: frame.plotWidth + HIT_SLOP,
+          top: model.layout.volumePane.content.top + 1,
         },
       ]}
     >

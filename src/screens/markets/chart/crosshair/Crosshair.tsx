@@ -9,7 +9,6 @@ import {
   getLabelSpan,
   LABEL_HEIGHT,
   LABEL_PADDING,
-  LEGEND_MARGIN,
 } from '../geometry/paneLayout';
 import type { PlotCandle } from '../geometry/plotCandles';
 import { ChartText } from '../labels/ChartText';
@@ -52,6 +51,7 @@ export function Crosshair({ model, frame, candle, touchY }: CrosshairProps) {
           {formatPrice(price, market.tickSize)}
         </ChartText>
       </LabelRow>
+      <View style={[styles.timeAxisCover, { top: layout.timeAxisTop }]} />
       <LabelRow
         y={layout.height - LABEL_HEIGHT / 2}
         left={Math.max(0, x - TIME_TAG_WIDTH / 2)}
@@ -66,7 +66,7 @@ export function Crosshair({ model, frame, candle, touchY }: CrosshairProps) {
         style={[
           styles.tooltipArea,
           {
-            top: span.top,
+            top: span.top - LABEL_HEIGHT / 2,
             width: plotWidth,
             alignItems: x < plotWidth / 2 ? 'flex-end' : 'flex-start',
           },
@@ -84,5 +84,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.textMuted,
     opacity: 0.7,
   },
-  tooltipArea: { position: 'absolute', paddingHorizontal: LEGEND_MARGIN },
+  timeAxisCover: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
+  tooltipArea: { position: 'absolute', paddingHorizontal: LABEL_PADDING },
 }));

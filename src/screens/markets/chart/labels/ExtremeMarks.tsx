@@ -1,13 +1,13 @@
 import { formatPrice } from '../../../../../domain/format/amounts';
 import { EXTREME_FIELDS } from '../geometry/chartFrame';
-import { LABEL_HEIGHT } from '../geometry/paneLayout';
+import { LABEL_HEIGHT, LABEL_PADDING } from '../geometry/paneLayout';
 import type { PlotCandle } from '../geometry/plotCandles';
 import type { LayerProps } from '../layerProps';
 import { ChartText } from './ChartText';
 import { LabelRow } from './LabelRow';
 
-/** Half the width of an arrow, which sits on the candle's centre line. */
-const ARROW_OFFSET = 4.5;
+/** From a mark's edge to its arrow, which sits on the candle's centre line. */
+const ARROW_OFFSET = LABEL_PADDING + 4.5;
 
 interface ExtremeMarkProps extends LayerProps {
   candle: PlotCandle;
@@ -22,13 +22,15 @@ function ExtremeMark({ model, frame, candle, field, side }: ExtremeMarkProps) {
   const y = frame.priceScale.toY(candle[field]) + offsetY;
   const arrow = side === 'above' ? '↓' : '↑';
   const price = formatPrice(candle.source[field], model.market.tickSize);
-  return x < frame.plotWidth / 2 ? (
-    <LabelRow y={y} left={x - ARROW_OFFSET}>
-      <ChartText color="text">{`${arrow} ${price}`}</ChartText>
-    </LabelRow>
-  ) : (
-    <LabelRow y={y} left={0} width={x + ARROW_OFFSET} justifyContent="flex-end">
-      <ChartText color="text">{`${price} ${arrow}`}</ChartText>
+  const isLeftHalf = x < frame.plotWidth / 2;
+  const rowPosition = isLeftHalf
+    ? { left: x - ARROW_OFFSET }
+    : { left: 0, width: x + ARROW_OFFSET };
+  return (
+    <LabelRow y={y} {...rowPosition} justifyContent="flex-end">
+      <ChartText color="text" weight={400} background="background">
+        {isLeftHalf ? `${arrow} ${price}` : `${price} ${arrow}`}
+      </ChartText>
     </LabelRow>
   );
 }
