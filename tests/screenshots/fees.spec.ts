@@ -21,5 +21,6 @@ test('fee plan', async ({ app, exchange, page, t, captureScreen }) => {
   await captureScreen('fees-confirm', t('fees.confirm.message'));
 
   await app.pressControl(t('fees.confirm.action'));
+  await page.getByText(/18,400/).scrollIntoViewIfNeeded();
   await captureScreen('fees-cooldown', /You can switch again|부터 다시 변경/);
 });

@@ -46,12 +46,13 @@ test('league for a trader', async ({
 
   await exchange.updateDocument('users', userId, { kycState: 'approved' });
   await app.pressControl(t('league.join'));
+  await captureScreen('league-join', t('league.joinForm.aliasHint'));
   const aliasField = page.getByRole('textbox', {
     name: t('league.joinForm.alias'),
   });
   await aliasField.fill('Sample_Bid');
   await aliasField.press('Enter');
-  await captureScreen('league-join', t('league.errors.alias_taken'));
+  await captureScreen('league-join-error', t('league.errors.alias_taken'));
   await aliasField.fill('moonrun');
   await aliasField.press('Enter');
   await page

@@ -15,7 +15,7 @@ export const fees = {
   cost: '{{amount, amount}} KRW',
   hypotheticalCost: 'would be {{amount, amount}} KRW',
   switchNote:
-    'A new plan applies to orders you place after switching. Open orders keep their plan. You can switch once every 24 hours.',
+    'A new plan applies to orders you place after switching. Open orders keep their plan. Switches must be at least 24 hours apart.',
   termsTitle: 'How makers pay less',
   terms: {
     maker: {
@@ -32,7 +32,7 @@ export const fees = {
     },
   },
   signIn: 'Sign in to choose a plan',
-  selectOtherPlan: 'Select a plan to switch',
+  selectOtherPlan: 'Select another plan',
   switchTo: 'Switch to {{plan}}',
   switched: 'You’re now on {{plan}}',
   confirm: {

@@ -13,7 +13,7 @@ export const notifications = {
   },
   permission: {
     undetermined: {
-      title: 'Know when an order fills',
+      title: 'Hear it as it happens',
       text: 'Get a notification for fills, transfers and price alerts while Naru is running.',
       action: 'Turn on notifications',
     },

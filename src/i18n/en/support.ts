@@ -41,7 +41,8 @@ export const support = {
     write: 'Write an enquiry',
     signInToWrite: 'Sign in to write an enquiry',
     emptyTitle: 'No enquiries',
-    emptyMessage: 'Your questions and our replies are kept here.',
+    emptyMessage:
+      'Ask us anything. Your questions and our replies are kept here.',
   },
   form: {
     title: 'New enquiry',

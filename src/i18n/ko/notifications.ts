@@ -15,7 +15,7 @@ export const notifications: typeof english = {
   },
   permission: {
     undetermined: {
-      title: '체결 소식을 바로 받아 보세요',
+      title: '중요한 소식을 바로 받아 보세요',
       text: '나루가 실행 중일 때 체결, 입출금, 가격 알림을 보내 드려요.',
       action: '알림 켜기',
     },

@@ -37,6 +37,9 @@ export function FeePlanScreen() {
   const currentPlan = findPlan(user.data?.feePlanId);
   const selectedPlan = findPlan(chosenPlanId) ?? currentPlan;
 
+  // The headline and the cards would move if the costs arrived after them.
+  const isCostLoading = !isSignedOut && !period.days.data && !period.days.error;
+
   function renderAction() {
     if (isSignedOut) {
       return (
@@ -65,7 +68,10 @@ export function FeePlanScreen() {
       footer={renderAction()}
       onRefresh={period.days.reload}
     >
-      <LoadableContent loadable={plans} skeleton={<CardsSkeleton />}>
+      <LoadableContent
+        loadable={isCostLoading ? { ...plans, data: undefined } : plans}
+        skeleton={<CardsSkeleton />}
+      >
         {loadedPlans => (
           <>
             <LoadErrorNotice loadables={[user, period.days]} />

@@ -31,13 +31,17 @@ export function SwitchPlanAction({
           message={t('fees.errors.fee_plan_cooldown', { retryAt: cooldownEnd })}
         />
       )}
-      <Button
-        label={
-          isOtherPlan ? t('fees.switchTo', { plan }) : t('fees.selectOtherPlan')
-        }
-        disabled={!isOtherPlan || cooldownEnd !== undefined}
-        onPress={() => setIsConfirming(true)}
-      />
+      {(isOtherPlan || cooldownEnd === undefined) && (
+        <Button
+          label={
+            isOtherPlan
+              ? t('fees.switchTo', { plan })
+              : t('fees.selectOtherPlan')
+          }
+          disabled={!isOtherPlan || cooldownEnd !== undefined}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       <SwitchPlanSheet
         isOpen={isConfirming}
         currentPlan={currentPlan}

@@ -13,7 +13,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { LoadableList } from '../../components/LoadableList';
 import { LoadErrorNotice } from '../../components/LoadErrorNotice';
+import { CardsSkeleton } from '../../components/Skeleton';
 import { useLiveDocument, useUserQuery } from '../../hooks/useLiveData';
+import { useUserId } from '../../hooks/useSession';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { PAGE_MARGIN } from '../../theme/tokens';
 import { EntryNotice } from './EntryNotice';
@@ -36,6 +38,8 @@ export function SeasonStandings({ season, now }: SeasonStandingsProps) {
     queryOwnLeagueEntry(userId, season.id),
   );
   const entry = ownEntries.data?.[0];
+  const isEntryLoading =
+    useUserId() !== undefined && !ownEntries.data && !ownEntries.error;
   const state = getSeasonState(season, now);
   const rows = (leaderboard.data === null ? [] : leaderboard.data?.rows)?.map(
     row => ({
@@ -59,13 +63,15 @@ export function SeasonStandings({ season, now }: SeasonStandingsProps) {
     <Column gap={16} style={styles.header}>
       {rows && <LoadErrorNotice loadables={[leaderboard, ownEntries]} />}
       <SeasonCard season={season} now={now}>
-        {entry ? (
+        {isEntryLoading && <CardsSkeleton cardCount={1} cardHeight={58} />}
+        {entry && (
           <EntrySummary
             entry={entry}
             rankedCount={leaderboard.data?.rankedCount}
             isFinal={season.state === 'ended'}
           />
-        ) : (
+        )}
+        {!entry && !isEntryLoading && (
           <AppText color="textMuted">{t(`league.invitation.${state}`)}</AppText>
         )}
         {state === 'active' && (

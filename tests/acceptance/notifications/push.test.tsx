@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { DevServices } from '../../../dev/environment/createDevServices';
+import { SAMPLE_EVENTS } from '../../../dev/notifications/sampleEvents';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { createInboxPushService } from '../../../src/services/push/createInboxPushService';
 import { launchApp, type LaunchedApp } from '../../support/launchApp';
@@ -121,5 +122,17 @@ it('displays a real fill through the production push service', async () => {
     expect(app.device.localNotifications.displayedNotifications).toMatchObject([
       { title: 'BTC buy filled', body: '0.01 BTC at 95,000,000 KRW' },
     ]),
+  );
+});
+
+it('opens the screen of the notification that launched the app', async () => {
+  const message = JSON.stringify({ id: 'row1', event: SAMPLE_EVENTS.league });
+
+  await launchRegisteredApp(await exchange.createUser(), services =>
+    services.localNotifications.tapNotification({ message }),
+  );
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()?.name).toBe('LeagueSeason'),
   );
 });

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../../domain/time/duration';
+import { placeOrder } from '../../support/orderCommands';
 import {
   startHostedExchange,
   type HostedExchange,
@@ -65,4 +66,22 @@ it('refuses an unknown plan', async () => {
   await expect(
     user.call('switchFeePlan', { feePlanId: 'free' }),
   ).rejects.toMatchObject({ code: 'not_found' });
+});
+
+it('charges an open order its old rate and a later order the new one', async () => {
+  const buyer = await exchange.createUser({ balances: { KRW: '2000000' } });
+  const seller = await exchange.createUser({ balances: { BTC: '0.02' } });
+  const buy = { side: 'buy', price: '95000000', qty: '0.01' } as const;
+  const earlierOrder = await placeOrder(buyer, buy);
+  await buyer.call('switchFeePlan', { feePlanId: 'reward' });
+  const laterOrder = await placeOrder(buyer, buy);
+
+  await placeOrder(seller, { ...buy, side: 'sell', qty: '0.02' });
+
+  expect(await exchange.readDocument('orders', earlierOrder.id)).toMatchObject({
+    feePaid: '475',
+  });
+  expect(await exchange.readDocument('orders', laterOrder.id)).toMatchObject({
+    feePaid: '1425',
+  });
 });
