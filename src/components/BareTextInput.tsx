@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useServices } from '../hooks/useServices';
+import { useStores } from '../hooks/useStores';
 import { MAX_FONT_SCALE, fontFamilies } from '../theme/tokens';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 
@@ -17,6 +18,7 @@ export function BareTextInput({
   ...inputProps
 }: BareTextInputProps) {
   const { SheetTextInput } = useServices();
+  const { session } = useStores();
   const { colors, colorScheme } = useTheme();
   const Input = isInSheet ? SheetTextInput : TextInput;
   return (
@@ -25,6 +27,8 @@ export function BareTextInput({
       selectionColor={colors.accent}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // The system keyboard sends the app no touches.
+      onChange={session.recordActivity}
       {...inputProps}
       style={[useStyles().input, style]}
     />

@@ -29,7 +29,7 @@ test('sign-in', async ({ app, exchange, t, captureScreen }) => {
   const user = await exchange.createUser({ email: NEW_LOGIN.email });
   await app.open();
   await app.navigate('SignIn');
-  await captureScreen('sign-in', t('auth.signIn.tagline'));
+  await captureScreen('sign-in', t('auth.signIn.forgotPassword'));
 
   await submitPassword({ app, t }, NEW_LOGIN);
   await captureScreen('sign-in-refused', t('auth.errors.credentials_wrong'));

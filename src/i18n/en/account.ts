@@ -25,7 +25,6 @@ export const account = {
     comparePlans: 'Compare trading fees',
     bankAccount: 'Bank account',
     noBankAccount: 'Added with your identity',
-    addressBook: 'Address book',
     addressCount_zero: 'No saved addresses',
     addressCount_one: '{{count}} address',
     addressCount_other: '{{count}} addresses',
@@ -33,10 +32,8 @@ export const account = {
     alertCount_one: '{{count}} active',
     alertCount_other: '{{count}} active',
     security: 'Password, 2-step, devices',
-    statements: 'Statements',
     statementsSubtitle: 'Trades, transfers and fees',
     support: 'Support',
-    supportHours: 'Weekdays 09:00–18:00',
   },
   settings: {
     title: 'Settings',

@@ -133,9 +133,9 @@ export const auth = {
   },
   ready: {
     title: 'Your account is ready',
-    message: 'One more step and you can deposit and trade.',
+    message: 'One more step before you can trade.',
     accountStep: 'Account created',
-    mfaStep: '2-step verification on',
+    mfaStep: '2-step is on',
     identityHint: 'Have your ID and bank account ready',
     verify: 'Verify identity',
     later: 'Maybe later',

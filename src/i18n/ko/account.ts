@@ -27,7 +27,6 @@ export const account: typeof english = {
     comparePlans: '거래 수수료 비교',
     bankAccount: '입출금 계좌',
     noBankAccount: '본인 인증할 때 등록해요',
-    addressBook: '출금 주소록',
     addressCount_zero: '저장한 주소 없음',
     addressCount_one: '주소 {{count}}개',
     addressCount_other: '주소 {{count}}개',
@@ -35,10 +34,8 @@ export const account: typeof english = {
     alertCount_one: '{{count}}개 설정 중',
     alertCount_other: '{{count}}개 설정 중',
     security: '비밀번호, 2단계 인증, 기기',
-    statements: '거래 명세서',
     statementsSubtitle: '체결, 입출금, 수수료 내역',
     support: '고객센터',
-    supportHours: '평일 09:00–18:00',
   },
   settings: {
     title: '설정',

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { KycState } from '../../../domain/auth/types';
 import { formatRate } from '../../../domain/format/amounts';
+import { SUPPORT_HOURS } from '../../../domain/support/openingHours';
 import { MenuRow } from '../../components/Menu';
 import { getLocalName, useLanguage } from '../../hooks/useLanguage';
 import { useLiveDocument } from '../../hooks/useLiveData';
+import { formatOpeningHours } from '../support/openingText';
 import { SupportStatusChip } from '../support/SupportStatusChip';
 
 // The rows that more than one menu shows.
@@ -61,7 +63,7 @@ export function SupportRow() {
     <MenuRow
       icon="headset"
       title={t('account.menu.support')}
-      subtitle={t('account.menu.supportHours')}
+      subtitle={formatOpeningHours(t, SUPPORT_HOURS)}
       trailing={<SupportStatusChip />}
       onPress={() => navigation.navigate('Support')}
     />

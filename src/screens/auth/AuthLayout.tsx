@@ -13,16 +13,25 @@ import { LanguageToggle } from './LanguageToggle';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface AuthLayoutProps {
-  /** Hidden while the keyboard is open, so that the form's button fits. */
+  /** Hidden while the keyboard is open, to leave room for the form. */
   heading: ReactNode;
   /** The form, inside the raised card. */
-  children: ReactNode;
+  children?: ReactNode;
+  /** Ends the card, or stays above the keyboard while that is open. */
+  primaryAction: ReactNode;
+  secondaryAction?: ReactNode;
   /** Text buttons below the card. */
   links?: ReactNode;
 }
 
 /** The page of Sign in, Sign up and their neighbours: two discs and a card. */
-export function AuthLayout({ heading, children, links }: AuthLayoutProps) {
+export function AuthLayout({
+  heading,
+  children,
+  primaryAction,
+  secondaryAction,
+  links,
+}: AuthLayoutProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -32,6 +41,7 @@ export function AuthLayout({ heading, children, links }: AuthLayoutProps) {
   return (
     <View style={styles.page}>
       <Screen
+        footer={isKeyboardVisible && primaryAction}
         header={
           <Row justify="space-between" style={styles.header}>
             <View style={[styles.disc, styles.topDisc]} />
@@ -67,6 +77,8 @@ export function AuthLayout({ heading, children, links }: AuthLayoutProps) {
               style={[styles.card, isCompact && styles.compactCard]}
             >
               {children}
+              {!isKeyboardVisible && primaryAction}
+              {secondaryAction}
             </Column>
           </Entrance>
           <Entrance index={2}>{links}</Entrance>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RETENTION_YEARS } from '../../../domain/account/retention';
+import { ExplanationRow } from '../../components/ExplanationRow';
 import { Column } from '../../components/Layout';
-import { ExplanationRow } from './ExplanationRow';
 
 const CONSENT_ITEMS = [
   { name: 'personalData', icon: 'card-account-details-outline' },
@@ -19,7 +19,7 @@ export function ConsentDetails() {
           key={name}
           icon={icon}
           title={t(`auth.consent.items.${name}.title`)}
-          message={t(`auth.consent.items.${name}.message`, RETENTION_YEARS)}
+          text={t(`auth.consent.items.${name}.message`, RETENTION_YEARS)}
         />
       ))}
     </Column>

@@ -4,12 +4,12 @@ import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { StackHeader } from '../../components/Header';
+import { PageHeading } from '../../components/PageHeading';
 import { ScrollScreen } from '../../components/Screen';
 import { useCallMutation } from '../../hooks/useCallMutation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { ConsentDetails } from './ConsentDetails';
-import { PageHeading } from './PageHeading';
 
 /** Resumes a sign-up that created the Auth user but recorded no consent. */
 export function ConsentScreen() {

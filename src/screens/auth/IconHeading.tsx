@@ -1,9 +1,9 @@
 import type { IconName } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { Column } from '../../components/Layout';
+import { PageHeading } from '../../components/PageHeading';
 import { TONES, type Tone } from '../../components/tones';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
-import { PageHeading } from './PageHeading';
 
 interface IconHeadingProps {
   icon: IconName;

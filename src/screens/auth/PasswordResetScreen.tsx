@@ -38,18 +38,21 @@ export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
             message={t('auth.reset.sentMessage', { email: request.variables })}
           />
         }
+        primaryAction={
+          <Button
+            label={t('auth.reset.backToSignIn')}
+            onPress={navigation.goBack}
+          />
+        }
+        secondaryAction={
+          <Button
+            label={t('auth.reset.sendAgain')}
+            variant="secondary"
+            onPress={request.reset}
+          />
+        }
         links={<SupportLink />}
-      >
-        <Button
-          label={t('auth.reset.backToSignIn')}
-          onPress={navigation.goBack}
-        />
-        <Button
-          label={t('auth.reset.sendAgain')}
-          variant="secondary"
-          onPress={request.reset}
-        />
-      </AuthLayout>
+      />
     );
   }
 
@@ -63,6 +66,16 @@ export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
             message={t('auth.reset.message')}
           />
         }
+        primaryAction={
+          <>
+            <ErrorNotice error={request.error} />
+            <Button
+              label={t('auth.reset.send')}
+              isLoading={request.isPending}
+              onPress={submitForm}
+            />
+          </>
+        }
         links={<SupportLink />}
       >
         <EmailField returnKeyType="send" onSubmitEditing={submitForm} />
@@ -70,12 +83,6 @@ export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
           tone="neutral"
           icon="clock-outline"
           message={t('auth.reset.hold')}
-        />
-        <ErrorNotice error={request.error} />
-        <Button
-          label={t('auth.reset.send')}
-          isLoading={request.isPending}
-          onPress={submitForm}
         />
       </AuthLayout>
     </FormProvider>

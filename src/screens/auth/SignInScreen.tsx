@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CoinMark } from '../../components/CoinMark';
@@ -28,9 +29,11 @@ function BrandHeading() {
           {t('auth.appName')}
         </AppText>
       </Container>
-      <AppText size={16} color="textMuted">
-        {t('auth.signIn.tagline')}
-      </AppText>
+      {!isCompact && (
+        <AppText size={16} color="textMuted">
+          {t('auth.signIn.tagline')}
+        </AppText>
+      )}
     </>
   );
 }
@@ -45,6 +48,23 @@ export function SignInScreen() {
     <FormProvider {...form}>
       <AuthLayout
         heading={<BrandHeading />}
+        primaryAction={
+          <>
+            <ErrorNotice error={request.error} />
+            <Button
+              label={t('common.signIn')}
+              isLoading={request.isPending}
+              onPress={submitForm}
+            />
+          </>
+        }
+        secondaryAction={
+          <Button
+            label={t('auth.createAccount')}
+            variant="secondary"
+            onPress={() => navigation.navigate('SignUp')}
+          />
+        }
         links={
           <>
             <TextButton
@@ -61,7 +81,7 @@ export function SignInScreen() {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <Column gap={4}>
+        <Column gap={4} style={styles.passwordGroup}>
           <PasswordField
             name="password"
             label={t('auth.password')}
@@ -79,20 +99,7 @@ export function SignInScreen() {
               }
             />
           </Row>
-          <Column gap={12}>
-            <ErrorNotice error={request.error} />
-            <Button
-              label={t('common.signIn')}
-              isLoading={request.isPending}
-              onPress={submitForm}
-            />
-          </Column>
         </Column>
-        <Button
-          label={t('auth.createAccount')}
-          variant="secondary"
-          onPress={() => navigation.navigate('SignUp')}
-        />
       </AuthLayout>
       <SignInCodeSheet
         isOpen={codePrompt !== undefined}
@@ -102,3 +109,8 @@ export function SignInScreen() {
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  // The link's touch target already spaces it from the button below.
+  passwordGroup: { marginBottom: -8 },
+});

@@ -6,6 +6,7 @@ import { signUpFormSchema } from '../../../domain/auth/formSchemas';
 import type { RefusalError } from '../../../domain/core/RefusalError';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { UnsavedInputGuard } from '../../components/UnsavedInputGuard';
 import { useCallFunction } from '../../hooks/useCallFunction';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -73,6 +74,16 @@ export function SignUpScreen() {
             message={t('auth.signUp.message')}
           />
         }
+        primaryAction={
+          <>
+            <ErrorNotice error={formError} />
+            <Button
+              label={t('auth.createAccount')}
+              isLoading={isPending}
+              onPress={submitForm}
+            />
+          </>
+        }
       >
         <EmailField
           returnKeyType="next"
@@ -81,13 +92,10 @@ export function SignUpScreen() {
         />
         <NewPasswordFields label={t('auth.password')} />
         <ConsentField />
-        <ErrorNotice error={formError} />
-        <Button
-          label={t('auth.createAccount')}
-          isLoading={isPending}
-          onPress={submitForm}
-        />
       </AuthLayout>
+      <UnsavedInputGuard
+        hasUnsavedInput={form.formState.isDirty && !isPending}
+      />
     </FormProvider>
   );
 }

@@ -6,10 +6,10 @@ import { setUpEmulatorExchange } from '../../support/setUpEmulatorExchange';
 const exchange = setUpEmulatorExchange();
 
 it('shows Welcome on the first launch only', async () => {
-  const { device } = await launchApp();
+  const { device } = await launchApp({ isFirstLaunch: true });
   await pressControl('Browse markets first');
 
-  await launchApp({ device });
+  await launchApp({ device, isFirstLaunch: true });
 
   expect(await screen.findByRole('tab', { name: 'Markets' })).toBeSelected();
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { DeletionObstacles } from '../../../../domain/account/types';
+import { PageHeading } from '../../../components/PageHeading';
 import { openTab } from '../../../navigation/navigationRef';
-import { PageHeading } from '../../auth/PageHeading';
 import { DustObstacle } from './DustObstacle';
 import { ObstacleCard } from './ObstacleCard';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { RETENTION_YEARS } from '../../../../domain/account/retention';
 import { Card } from '../../../components/Card';
-import { ExplanationRow } from '../../auth/ExplanationRow';
-import { PageHeading } from '../../auth/PageHeading';
+import { ExplanationRow } from '../../../components/ExplanationRow';
+import { PageHeading } from '../../../components/PageHeading';
 
 export function RetentionSummary() {
   const { t } = useTranslation();
@@ -16,21 +16,21 @@ export function RetentionSummary() {
         <ExplanationRow
           icon="eraser"
           title={t('account.deletion.erasedTitle')}
-          message={t('account.deletion.erasedMessage')}
+          text={t('account.deletion.erasedMessage')}
         />
         <ExplanationRow
           icon="card-account-details-outline"
           title={t('account.deletion.keptTitle', {
             years: RETENTION_YEARS.identity,
           })}
-          message={t('account.deletion.identityMessage')}
+          text={t('account.deletion.identityMessage')}
         />
         <ExplanationRow
           icon="archive-outline"
           title={t('account.deletion.keptTitle', {
             years: RETENTION_YEARS.trade,
           })}
-          message={t('account.deletion.tradeMessage')}
+          text={t('account.deletion.tradeMessage')}
         />
       </Card>
     </>

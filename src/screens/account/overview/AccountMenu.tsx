@@ -37,7 +37,7 @@ export function AccountMenu({ user }: { user: User }) {
         />
         <MenuRow
           icon="book-outline"
-          title={t('account.menu.addressBook')}
+          title={t('transfers.addressBook.title')}
           subtitle={
             addresses &&
             t('account.menu.addressCount', { count: addresses.length })
@@ -57,7 +57,7 @@ export function AccountMenu({ user }: { user: User }) {
         <SecurityRow />
         <MenuRow
           icon="file-document-outline"
-          title={t('account.menu.statements')}
+          title={t('wallet.statements.title')}
           subtitle={t('account.menu.statementsSubtitle')}
           onPress={() => navigation.navigate('Statements')}
         />

@@ -5,7 +5,7 @@ import { CoinMark } from '../../../components/CoinMark';
 import { HeroCard } from '../../../components/HeroCard';
 import { Column } from '../../../components/Layout';
 import { MenuGroup } from '../../../components/Menu';
-import { PageHeading } from '../../auth/PageHeading';
+import { PageHeading } from '../../../components/PageHeading';
 import { FeePlanRow, SupportRow } from '../menuRows';
 
 export function VisitorOverview() {

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ExplanationRow } from '../../../components/ExplanationRow';
 import { StackHeader } from '../../../components/Header';
 import { MfaCodeSheet } from '../../../components/mfa/MfaCodeSheet';
+import { PageHeading } from '../../../components/PageHeading';
 import { ScrollScreen } from '../../../components/Screen';
 import { showToast } from '../../../components/ToastHost';
 import { useCallMutation } from '../../../hooks/useCallMutation';
-import { ExplanationRow } from '../../auth/ExplanationRow';
 import { MfaEnrollmentFlow } from '../../auth/mfa/MfaEnrollmentFlow';
-import { PageHeading } from '../../auth/PageHeading';
 
 const REPLACEMENT_STEPS = [
   { name: 'confirm', icon: 'cellphone-key' },
@@ -63,7 +63,7 @@ export function MfaReplacementScreen() {
             key={name}
             icon={icon}
             title={t(`account.replaceMfa.steps.${name}.title`)}
-            message={t(`account.replaceMfa.steps.${name}.message`)}
+            text={t(`account.replaceMfa.steps.${name}.message`)}
           />
         ))}
       </Card>

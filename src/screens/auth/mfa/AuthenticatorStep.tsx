@@ -7,10 +7,11 @@ import { CopyableField } from '../../../components/CopyableField';
 import { StackHeader } from '../../../components/Header';
 import { MfaCodeSheet } from '../../../components/mfa/MfaCodeSheet';
 import { Notice } from '../../../components/Notice';
+import { PageHeading } from '../../../components/PageHeading';
 import { QrTile } from '../../../components/QrTile';
 import { ScrollScreen } from '../../../components/Screen';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useServices } from '../../../hooks/useServices';
-import { PageHeading } from '../PageHeading';
 import { splitIntoGroups } from './splitIntoGroups';
 
 interface AuthenticatorStepProps {
@@ -24,6 +25,7 @@ export function AuthenticatorStep({
 }: AuthenticatorStepProps) {
   const { t } = useTranslation();
   const { links } = useServices();
+  const isCompact = useIsCompactScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isAppMissing, setIsAppMissing] = useState(false);
 
@@ -38,6 +40,12 @@ export function AuthenticatorStep({
         <>
           {isAppMissing && <Notice message={t('auth.setup.noApp')} />}
           <Button
+            label={t('auth.setup.openApp')}
+            icon="open-in-new"
+            variant="secondary"
+            onPress={openAuthenticator}
+          />
+          <Button
             label={t('auth.setup.enterCode')}
             onPress={() => setIsSheetOpen(true)}
           />
@@ -49,18 +57,15 @@ export function AuthenticatorStep({
         message={t('auth.setup.message')}
       />
       <Card>
-        <QrTile value={uri} label={t('auth.setup.qrLabel')} />
+        <QrTile
+          value={uri}
+          label={t('auth.setup.qrLabel')}
+          size={isCompact ? 128 : 184}
+        />
         <CopyableField
           label={t('auth.setup.key')}
           value={secret}
           displayValue={splitIntoGroups(secret).join(' ')}
-        />
-        <Button
-          compact
-          label={t('auth.setup.openApp')}
-          icon="open-in-new"
-          variant="outline"
-          onPress={openAuthenticator}
         />
       </Card>
       <MfaCodeSheet

@@ -47,6 +47,13 @@ export function MfaRecoveryScreen() {
           message={t('auth.recovery.message')}
         />
       }
+      primaryAction={
+        <Button
+          label={t('auth.continue')}
+          isLoading={redemption.isPending}
+          onPress={submitForm}
+        />
+      }
       links={<SupportLink />}
     >
       <FormTextField
@@ -64,11 +71,6 @@ export function MfaRecoveryScreen() {
         onSubmitEditing={submitForm}
       />
       <Notice message={t('auth.recovery.effects')} />
-      <Button
-        label={t('auth.continue')}
-        isLoading={redemption.isPending}
-        onPress={submitForm}
-      />
     </AuthLayout>
   );
 }

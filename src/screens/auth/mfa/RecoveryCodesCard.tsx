@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card, InsetPanel } from '../../../components/Card';
@@ -8,8 +7,6 @@ import { showToast } from '../../../components/ToastHost';
 import { useServices } from '../../../hooks/useServices';
 import { splitIntoGroups } from './splitIntoGroups';
 
-const formatRecoveryCode = (code: string) => splitIntoGroups(code).join('-');
-
 export function RecoveryCodesCard({
   recoveryCodes,
 }: {
@@ -17,7 +14,10 @@ export function RecoveryCodesCard({
 }) {
   const { t } = useTranslation();
   const { clipboard, share } = useServices();
-  const text = recoveryCodes.map(formatRecoveryCode).join('\n');
+  const formattedCodes = recoveryCodes.map(code =>
+    splitIntoGroups(code).join('-'),
+  );
+  const text = formattedCodes.join('\n');
 
   function copyCodes() {
     clipboard.setText(text);
@@ -34,25 +34,17 @@ export function RecoveryCodesCard({
 
   return (
     <Card>
-      <InsetPanel>
-        {recoveryCodes.map((code, codeIndex) => (
-          <Row key={code} accessible aria-label={formatRecoveryCode(code)}>
-            <AppText size={12} color="textMuted" style={styles.number}>
-              {codeIndex + 1}
-            </AppText>
-            {splitIntoGroups(code).map((group, groupIndex) => (
-              <AppText
-                key={groupIndex}
-                weight={600}
-                align="center"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.group}
-              >
-                {group}
-              </AppText>
-            ))}
-          </Row>
+      <InsetPanel align="center">
+        {formattedCodes.map(code => (
+          <AppText
+            key={code}
+            monospace
+            size={16}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {code}
+          </AppText>
         ))}
       </InsetPanel>
       <Row gap={8}>
@@ -76,8 +68,3 @@ export function RecoveryCodesCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  number: { width: 22 },
-  group: { flex: 1, letterSpacing: 0.5 },
-});

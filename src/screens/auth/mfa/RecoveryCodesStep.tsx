@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
 import { StackHeader } from '../../../components/Header';
+import { PageHeading } from '../../../components/PageHeading';
 import { ScrollScreen } from '../../../components/Screen';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
-import { PageHeading } from '../PageHeading';
 import { RecoveryCodesCard } from './RecoveryCodesCard';
 
 interface RecoveryCodesStepProps {

@@ -4,12 +4,12 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CoinMark } from '../../../components/CoinMark';
 import { Column } from '../../../components/Layout';
+import { PageHeading } from '../../../components/PageHeading';
 import { Screen } from '../../../components/Screen';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useServices } from '../../../hooks/useServices';
 import { useStores } from '../../../hooks/useStores';
 import type { AppActivity } from '../../../services/device/types';
-import { PageHeading } from '../PageHeading';
 
 export function LockScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { AppText } from '../../components/AppText';
-import { Column } from '../../components/Layout';
+import { AppText } from './AppText';
+import { Column } from './Layout';
 
 interface PageHeadingProps {
   title: string;
