@@ -1,3 +1,5 @@
+const ACCEPTANCE_TESTS = 'tests/acceptance/**/*.test.tsx';
+
 const ESM_PACKAGES = ['@noble', '@scure'];
 
 const REACT_NATIVE_PACKAGES = [
@@ -49,6 +51,15 @@ const phoneOptions = {
   ]),
 };
 
+// The preset's platform is iOS.
+const androidOptions = {
+  ...phoneOptions,
+  haste: {
+    defaultPlatform: 'android',
+    platforms: ['android', 'ios', 'native'],
+  },
+};
+
 const defineProject = (displayName, options, ...patterns) => ({
   ...options,
   displayName,
@@ -68,6 +79,7 @@ module.exports = {
     defineProject('rules', nodeOptions, 'tests/rules/**/*.test.ts'),
     defineProject('functions', nodeOptions, 'tests/functions/**/*.test.ts'),
     defineProject('conformance', nodeOptions, 'tests/conformance/*.test.ts'),
-    defineProject('acceptance', phoneOptions, 'tests/acceptance/**/*.test.tsx'),
+    defineProject('acceptance', phoneOptions, ACCEPTANCE_TESTS),
+    defineProject('acceptance-android', androidOptions, ACCEPTANCE_TESTS),
   ],
 };

@@ -6,6 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { deleteApp, getApp } from 'firebase/app';
+import { setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import {
   createDevServices,
@@ -37,6 +38,9 @@ interface LaunchOptions {
 export type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;
 
 let closeRunningApp: (() => Promise<void>) | undefined;
+
+// Firestore logs each failed attempt while a test cuts the network.
+setLogLevel('silent');
 
 afterEach(() => closeRunningApp?.());
 

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
+import { waitUntil } from '../../../dev/environment/waitUntil';
+import { launchApp } from '../../support/launchApp';
+import { pressControl, typeText } from '../../support/phoneActions';
+import { setUpEmulatorExchange } from '../../support/setUpEmulatorExchange';
+import { openBtcMarket, tradeBtcAt } from './ticketSteps';
+
+const exchange = setUpEmulatorExchange();
+
+const OUTAGE_DURATION_MS = 15_000;
+
+it('check 9: a 15 s outage shows the stale banner and disables Buy, then prices resume', async () => {
+  await tradeBtcAt(exchange, '95000000');
+  const { network } = await launchApp();
+  await screen.findByText('95,000,000');
+
+  network.setMode('cut');
+  await Promise.all([
+    delay(OUTAGE_DURATION_MS),
+    tradeBtcAt(exchange, '96000000'),
+  ]);
+
+  expect(screen.getByText(/^Stale since \d\d:\d\d/)).toBeOnTheScreen();
+  await pressControl(/^Bitcoin, 95,000,000/);
+  expect(await screen.findByLabelText('Buy')).toBeDisabled();
+
+  await pressControl('Back');
+  network.setMode('connected');
+
+  expect(await screen.findByText('96,000,000')).toBeOnTheScreen();
+});
+
+it('shows the saved prices on a launch without a network', async () => {
+  await tradeBtcAt(exchange, '95000000');
+  const { device } = await launchApp();
+  await screen.findByText('95,000,000');
+  device.connectivity.setOnline(false);
+
+  const { network } = await launchApp({ device });
+  network.setMode('cut');
+
+  expect(await screen.findByText('95,000,000')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Stale since/)).toBeOnTheScreen();
+});
+
+it('finds a market by its initial consonants', async () => {
+  await launchApp();
+  await screen.findByText('Ethereum');
+
+  await typeText('Search name or symbol', 'ㅂㅌㅋㅇ');
+
+  expect(screen.getByText('Bitcoin')).toBeOnTheScreen();
+  expect(screen.queryByText('Ethereum')).toBeNull();
+});
+
+it("lists only a visitor's favourites under Favourites", async () => {
+  await openBtcMarket();
+  await pressControl('Add to favourites');
+  await pressControl('Back');
+
+  await pressControl('Favourites', 'tab');
+
+  expect(screen.getByText('Bitcoin')).toBeOnTheScreen();
+  expect(screen.queryByText('Ethereum')).toBeNull();
+});
+
+it("adds a favourite to those of the account's other devices", async () => {
+  const user = await exchange.createUser();
+  const { userId } = user;
+  await exchange.setDocument('preferences', {
+    id: userId,
+    userId,
+    favouriteMarketIds: ['eth_krw'],
+  });
+  const app = await launchApp({ user });
+  await pressControl('Favourites', 'tab');
+  await screen.findByText('Ethereum');
+  await app.navigate('MarketDetail', { marketId: 'btc_krw' });
+
+  await pressControl('Add to favourites');
+
+  const preferences = await waitUntil('the favourite is saved', async () => {
+    const [match] = await exchange.readDocuments('preferences', [
+      'favouriteMarketIds',
+      'array-contains',
+      'btc_krw',
+    ]);
+    return match;
+  });
+  expect(preferences.favouriteMarketIds).toEqual(['eth_krw', 'btc_krw']);
+});
