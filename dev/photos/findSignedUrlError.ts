@@ -3,7 +3,7 @@ import { createHash, verify, type KeyObject } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { SECOND_MS, type EpochMs } from '../../domain/time/duration';
 
-export interface SignedRequest {
+interface SignedRequest {
   method: string;
   url: URL;
   headers: IncomingHttpHeaders;

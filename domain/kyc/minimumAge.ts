@@ -1,7 +1,7 @@
 import type { EpochMs } from '../time/duration';
 import { toKstDate, type CalendarDate } from '../time/kst';
 
-export const MINIMUM_AGE = 19;
+const MINIMUM_AGE = 19;
 
 /** Someone born on 29 February comes of age on 1 March. */
 export function hasMinimumAge(birthDate: CalendarDate, now: EpochMs): boolean {

@@ -74,8 +74,10 @@ test('identity results', async ({ app, exchange, t, captureScreen }) => {
   await app.navigate('BankAccount');
   await captureScreen('kyc-bank-unverified', t('kyc.prompt.rejected.action'));
 
-  await app.setOnline(false);
+  await app.setNetworkMode('cut');
   await app.pressControl(t('kyc.prompt.rejected.action'));
+  await captureScreen('kyc-status-loading', app.page.getByRole('progressbar'));
+  await app.setOnline(false);
   await captureScreen('kyc-status-offline', t('common.offlineTitle'));
   await app.setOnline(true);
   await captureScreen('kyc-status-rejected', t('kyc.status.resubmit'));
@@ -84,6 +86,23 @@ test('identity results', async ({ app, exchange, t, captureScreen }) => {
     state: 'approved',
   });
   await captureScreen('kyc-status-approved', t('kyc.status.approved.heading'));
+});
+
+test('identity as a visitor and on a frozen account', async ({
+  app,
+  exchange,
+  t,
+  captureScreen,
+}) => {
+  await app.open();
+  await app.navigate('IdentityVerification');
+  await captureScreen('kyc-signed-out', t('kyc.signInMessage'));
+
+  await app.open(
+    await exchange.createUser({ kycState: 'none', frozenAt: Date.now() }),
+  );
+  await app.navigate('IdentityVerification');
+  await captureScreen('kyc-frozen', t('common.errors.account_frozen'));
 });
 
 test('bank account', async ({ app, exchange, t, captureScreen }) => {

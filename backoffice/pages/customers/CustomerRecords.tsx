@@ -11,9 +11,14 @@ import { Timestamp } from '../../components/TextValues';
 import { useStaffList } from '../../hooks/useStaffList';
 import { AUDIT_COLUMNS, AUDIT_EMPTY_STATE } from '../audit/auditTable';
 import { SubmissionTable } from '../identity/SubmissionTable';
+import { AssetLabel } from '../transfers/AssetLabel';
+import { sortWonFirst } from '../transfers/sortWonFirst';
 
 const BALANCE_COLUMNS: Column<Balance>[] = [
-  { header: 'Asset', renderCell: ({ symbol }) => <strong>{symbol}</strong> },
+  {
+    header: 'Asset',
+    renderCell: ({ symbol }) => <AssetLabel symbol={symbol} />,
+  },
   {
     header: 'Available',
     align: 'right',
@@ -57,7 +62,7 @@ export function CustomerRecords({
       <Card title="Balances">
         <DataTable
           label="Balances"
-          items={balances}
+          items={sortWonFirst(balances)}
           columns={BALANCE_COLUMNS}
           emptyState={{
             Icon: Wallet,

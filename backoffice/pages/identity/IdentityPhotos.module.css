@@ -1,5 +1,5 @@
 .photos {
   display: grid;
-  grid-template-columns: minmax(0, 2fr) minmax(0, 1fr);
+  grid-template-columns: minmax(0, 16fr) minmax(0, 9fr);
   gap: 16px;
 }

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import type { JpegPhoto } from '../../../services/device/photoTypes';
+import { palettes } from '../../../theme/palette';
 import { radius } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
 import type { PhotoKind } from '../form/steps';
 import { IdCardIllustration, SelfieIllustration } from './PhotoIllustrations';
-
-const BACKDROP_BLUR_RADIUS = 24;
 
 interface PhotoAreaProps {
   kind: PhotoKind;
@@ -18,7 +17,7 @@ interface PhotoAreaProps {
 export function PhotoArea({ kind, photo }: PhotoAreaProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const height = useIsCompactScreen() ? 160 : 220;
+  const height = useIsCompactScreen() ? 120 : 220;
   const Illustration =
     kind === 'selfie' ? SelfieIllustration : IdCardIllustration;
 
@@ -29,15 +28,11 @@ export function PhotoArea({ kind, photo }: PhotoAreaProps) {
       </View>
     );
   }
-  const imageProps = {
-    source: { uri: photo.uri },
-    style: StyleSheet.absoluteFill,
-  };
   return (
     <View style={[styles.area, styles.filled, { minHeight: height }]}>
-      <Image {...imageProps} aria-hidden blurRadius={BACKDROP_BLUR_RADIUS} />
       <Image
-        {...imageProps}
+        source={{ uri: photo.uri }}
+        style={StyleSheet.absoluteFill}
         accessible
         aria-label={t(`kyc.${kind}.name`)}
         resizeMode="contain"
@@ -52,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  filled: { flexGrow: 1 },
+  filled: { flexGrow: 1, backgroundColor: palettes.dark.surface },
   empty: {
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -77,7 +77,7 @@ export function PhotoStep({
         />
       )}
       <PhotoArea kind={kind} photo={upload.photo} />
-      <Column gap={12}>
+      <Column gap={8}>
         {TIP_NAMES.map(tipName => (
           <Row key={tipName} gap={8} align="flex-start">
             <Icon name="check-circle" size={20} color="success" />
