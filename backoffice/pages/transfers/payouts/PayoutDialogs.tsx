@@ -39,6 +39,7 @@ export function PayoutSentDialog({
           : `${payout.claim?.claimant.name} claimed this over an hour ago. Do not send it: record their transaction if you find one.`
       }
       submitLabel="Record as sent"
+      isWide={symbol !== KRW}
       form={form}
       onSubmit={receipt => action.mutateAsync({ payoutId, ...receipt })}
       onClose={onClose}

@@ -48,6 +48,7 @@ export function WithdrawalDecisionButtons({
             title={`Approve ${amountText}?`}
             description="It joins the payout queue, and the customer can no longer cancel."
             submitLabel="Approve"
+            isWide={transfer.address !== undefined}
             onSubmit={() => approval.mutateAsync({ transferId })}
             onClose={closeDialog}
           >
