@@ -19,8 +19,8 @@ import { readQuery, type ReadScope } from '../core/firestore';
 import type { CallHandler } from '../core/serverArea';
 import { readStatementRows, type StatementScope } from './readStatementRows';
 
-/** Keeps the response near 1 MB, and the call within the app's timeout. */
-const MAX_TRADE_COUNT = 10_000;
+/** Keeps the response below 1 MB, and the call within the app's timeout. */
+const MAX_TRADE_COUNT = 5000;
 
 async function readOpeningBalance(
   scope: StatementScope,

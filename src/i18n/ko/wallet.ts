@@ -11,8 +11,8 @@ export const wallet: typeof english = {
   valueChart: '총 보유자산 추이',
   hideBalances: '잔고 숨기기',
   showBalances: '잔고 보이기',
-  signInMessage: '보유자산과 손익, 입출금 내역을 확인할 수 있습니다.',
-  emptyTitle: '보유한 자산이 없습니다',
+  signInMessage: '보유자산과 손익, 입출금 내역을 확인할 수 있어요.',
+  emptyTitle: '보유한 자산이 없어요',
   emptyMessage: '원화나 코인을 입금하고 거래를 시작해 보세요.',
   depositWon: '원화 입금하기',
   chooseDepositAsset: '입금할 자산',
@@ -21,8 +21,8 @@ export const wallet: typeof english = {
   pendingTransfers_one: '진행 중인 입출금 {{count}}건',
   pendingTransfers_other: '진행 중인 입출금 {{count}}건',
   viewTransfers: '보기',
-  shareFailed: '공유하지 못했습니다. 다시 시도해 주세요.',
-  restrictedTitle: '입출금을 이용할 수 없습니다',
+  shareFailed: '공유하지 못했어요. 다시 시도해 주세요.',
+  restrictedTitle: '입출금을 이용할 수 없어요',
   contactSupport: '고객센터 문의',
   actions: {
     deposit: '입금',
@@ -34,7 +34,7 @@ export const wallet: typeof english = {
   profitLoss: {
     title: '투자손익',
     includesTransfers: '입출금 포함',
-    noHistory: '보유자산은 1시간마다 기록됩니다',
+    noHistory: '보유자산은 1시간마다 기록돼요',
     now: '현재',
     ranges: { day: '1일', week: '1주', month: '1개월', year: '1년' },
     allocation: '보유 비중',
@@ -42,9 +42,9 @@ export const wallet: typeof english = {
     coinCost: '총 매수금액',
     coinValue: '총 평가금액',
     realised: '실현손익',
-    realisedNote: '매도한 코인의 손익이며 수수료가 반영되어 있습니다.',
+    realisedNote: '매도한 코인의 손익이며 수수료가 반영되어 있어요.',
     nothingRealised:
-      '이 기간에는 실현손익이 없습니다. 코인을 매도하면 여기에 표시됩니다.',
+      '이 기간에는 실현손익이 없어요. 코인을 매도하면 여기에 표시돼요.',
     periods: {
       today: '오늘',
       week: '7일',
@@ -69,8 +69,8 @@ export const wallet: typeof english = {
     history: '거래내역',
     balanceAfter: '잔고 {{amount}}',
     tradeTerms: '{{price, amount}} KRW × {{qty}}',
-    emptyTitle: '거래내역이 없습니다',
-    emptyMessage: '{{symbol}} 체결과 입출금 내역이 여기에 표시됩니다.',
+    emptyTitle: '거래내역이 없어요',
+    emptyMessage: '{{symbol}} 체결과 입출금 내역이 여기에 표시돼요.',
     events: {
       buy: '{{symbol}} 매수',
       sell: '{{symbol}} 매도',
@@ -84,7 +84,7 @@ export const wallet: typeof english = {
     subtitle: '체결·입출금 내역 내보내기',
     fileTitle: '엑셀에서 열리는 CSV 파일',
     fileContents:
-      '모든 체결과 입출금, 수수료, 실현손익과 자산별 기초·기말 잔고가 담깁니다.',
+      '모든 체결과 입출금, 수수료, 실현손익과 자산별 기초·기말 잔고가 담겨요.',
     period: '조회 기간',
     presets: {
       thisMonth: '이번 달',
@@ -94,50 +94,49 @@ export const wallet: typeof english = {
     },
     from: '시작일',
     to: '종료일',
-    timeZoneNote: '한국 시간 기준이며 시작일과 종료일을 포함합니다.',
+    timeZoneNote: '한국 시간 기준이며 시작일과 종료일을 포함해요.',
     export: 'CSV 내보내기',
     summary: '내역서 요약',
     trades: '체결 건수',
     transfers: '입출금 건수',
   },
   errors: {
-    statement_period_inverted: '시작일이 종료일보다 늦습니다.',
+    statement_period_inverted: '시작일이 종료일보다 늦어요.',
     statement_too_large:
-      '이 기간의 내역이 {{limit, amount}}건을 넘습니다. 기간을 줄여 주세요.',
+      '이 기간의 내역이 {{limit, amount}}건을 넘어요. 기간을 줄여 주세요.',
     address_required: '받는 주소를 입력해 주세요.',
     address_malformed:
-      '이 네트워크의 주소 형식이 아닙니다. 다시 붙여넣거나 스캔해 주세요.',
+      '이 네트워크의 주소 형식이 아니에요. 다시 붙여넣거나 스캔해 주세요.',
     address_has_whitespace:
-      '주소에 공백이나 줄바꿈이 있습니다. 지우거나 다시 붙여넣어 주세요.',
+      '주소에 공백이나 줄바꿈이 있어요. 지우거나 다시 붙여넣어 주세요.',
     address_mixed_case:
-      '대소문자를 섞어 쓸 수 없는 주소입니다. 첫 글자를 확인해 주세요.',
+      '대소문자를 섞어 쓸 수 없는 주소예요. 첫 글자를 확인해 주세요.',
     address_checksum_mismatch:
-      '틀리거나 빠진 글자가 있습니다. 다시 붙여넣거나 스캔해 주세요.',
+      '틀리거나 빠진 글자가 있어요. 다시 붙여넣거나 스캔해 주세요.',
     address_other_network:
-      '다른 네트워크의 주소입니다. 이 주소로 보내면 자산을 잃게 됩니다.',
-    address_testnet: '테스트넷 주소입니다. 메인넷 주소를 입력해 주세요.',
+      '다른 네트워크의 주소예요. 이 주소로 보내면 자산을 잃게 돼요.',
+    address_testnet: '테스트넷 주소예요. 메인넷 주소를 입력해 주세요.',
     address_type_unsupported:
-      '출금할 수 없는 유형의 주소입니다. 일반 입금 주소를 입력해 주세요.',
+      '출금할 수 없는 유형의 주소예요. 일반 입금 주소를 입력해 주세요.',
     address_legacy_litecoin:
-      '3으로 시작하면 비트코인 주소일 수 있습니다. M, L, ltc1로 시작하는 주소를 입력해 주세요.',
+      '3으로 시작하면 비트코인 주소일 수 있어요. M, L, ltc1로 시작하는 주소를 입력해 주세요.',
     address_hex_zilliqa:
       '0x가 아닌 zil1로 시작하는 질리카 주소를 입력해 주세요.',
-    address_zero:
-      '소유자가 없는 주소입니다. 이 주소로 보내면 자산을 잃게 됩니다.',
+    address_zero: '소유자가 없는 주소예요. 이 주소로 보내면 자산을 잃게 돼요.',
     memo_required: '메모(태그)를 입력하거나 필요 없음을 선택해 주세요.',
-    memo_unsupported: '메모를 사용하지 않는 코인입니다.',
-    memo_malformed: '메모에는 줄바꿈이나 탭을 넣을 수 없습니다.',
-    memo_too_long: '메모는 영문·숫자 28자, 한글 9자까지 입력할 수 있습니다.',
+    memo_unsupported: '메모를 사용하지 않는 코인이에요.',
+    memo_malformed: '메모에는 줄바꿈이나 탭을 넣을 수 없어요.',
+    memo_too_long: '메모는 영문·숫자 28자, 한글 9자까지 입력할 수 있어요.',
     memo_conflict:
-      '주소에 이미 메모(태그)가 포함되어 있습니다. 이 칸을 비워 주세요.',
-    tag_invalid: '태그는 0부터 4294967295까지의 숫자만 입력할 수 있습니다.',
-    uri_malformed: '주소나 결제 요청으로 인식할 수 없습니다.',
-    uri_other_asset: '다른 코인의 결제 요청입니다.',
-    uri_other_chain: '이더리움 메인넷이 아닌 다른 체인의 결제 요청입니다.',
+      '주소에 이미 메모(태그)가 포함되어 있어요. 이 칸을 비워 주세요.',
+    tag_invalid: '태그는 0부터 4294967295까지의 숫자만 입력할 수 있어요.',
+    uri_malformed: '주소나 결제 요청으로 인식할 수 없어요.',
+    uri_other_asset: '다른 코인의 결제 요청이에요.',
+    uri_other_chain: '이더리움 메인넷이 아닌 다른 체인의 결제 요청이에요.',
     uri_contract_call:
-      '컨트랙트 호출 요청입니다. 받는 분의 일반 주소를 입력해 주세요.',
+      '컨트랙트 호출 요청이에요. 받는 분의 일반 주소를 입력해 주세요.',
     uri_feature_unsupported:
-      '지원하지 않는 결제 요청입니다. 일반 온체인 주소를 입력해 주세요.',
+      '지원하지 않는 결제 요청이에요. 일반 온체인 주소를 입력해 주세요.',
     uri_amount_invalid: '결제 요청의 수량이 올바르지 않습니다.',
   },
 };

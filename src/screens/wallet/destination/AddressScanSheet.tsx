@@ -1,18 +1,31 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
+import type { CameraPermission } from '../../../services/device/photoTypes';
 import { radius } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
-import { useScannerCamera } from './useScannerCamera';
 
-function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
+type CameraState = CameraPermission | 'requesting' | 'unavailable';
+
+interface ViewfinderProps {
+  isActive: boolean;
+  onScan: (text: string) => void;
+}
+
+function Viewfinder({ isActive, onScan }: ViewfinderProps) {
   const { t } = useTranslation();
   const { camera, links } = useServices();
   const styles = useStyles();
-  const { state, isAppActive, markUnavailable } = useScannerCamera();
+  const [state, setState] = useState<CameraState>('requesting');
+
+  useEffect(() => {
+    void camera.requestPermission().then(setState);
+  }, [camera]);
 
   if (state === 'denied' || state === 'unavailable') {
     return (
@@ -36,9 +49,9 @@ function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
       <View style={styles.viewfinder}>
         {state === 'granted' && (
           <camera.QrCodeReader
-            isActive={isAppActive}
+            isActive={isActive}
             onScan={onScan}
-            onUnavailable={markUnavailable}
+            onUnavailable={() => setState('unavailable')}
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -64,6 +77,7 @@ export function AddressScanSheet({
 }: AddressScanSheetProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const isScreenActive = useIsScreenActive();
 
   function acceptText(text: string) {
     haptics.playFeedback('impact');
@@ -73,7 +87,7 @@ export function AddressScanSheet({
 
   return (
     <Sheet isOpen={isOpen} title={t('transfers.scan.title')} onClose={onClose}>
-      <Viewfinder onScan={acceptText} />
+      <Viewfinder isActive={isScreenActive} onScan={acceptText} />
     </Sheet>
   );
 }
