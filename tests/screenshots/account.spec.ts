@@ -52,6 +52,16 @@ test('security', async ({ app, exchange, t, captureScreen }) => {
   await app.navigate('MfaReplacement');
   await captureScreen('security-replace-mfa', t('account.replaceMfa.heading'));
 
+  await app.navigate('SignInEventList');
+  await captureScreen(
+    'security-history-empty',
+    t('account.history.emptyTitle'),
+  );
+
+  await app.setOnline(false);
+  await app.navigate('DeviceList');
+  await captureScreen('security-devices-offline', t('common.offlineTitle'));
+
   await app.navigate('PasswordChange');
   await fillField(app, t('account.password.field'), NEW_LOGIN.password);
   await captureScreen('security-password', t('auth.strength.strong'));

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { generateFreshCode } from '../../../dev/accounts/issueMfaCode';
 import type { PreviewApp } from './PreviewApp';
 
-interface StepContext {
+export interface StepContext {
   app: PreviewApp;
   t: TFunction;
 }
