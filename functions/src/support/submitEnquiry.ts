@@ -16,7 +16,7 @@ import {
   type TransactionScope,
 } from '../core/transaction';
 import { enqueueMail } from '../mail/enqueueMail';
-import { acceptPhoto } from '../photos/acceptPhoto';
+import { preparePhotoAcceptance } from '../photos/acceptPhoto';
 import { createEnquiryMail } from './enquiryMail';
 
 /** The limit applies to any period of 24 hours. */
@@ -32,20 +32,12 @@ async function assertBelowDailyLimit(scope: TransactionScope, userId: string) {
   }
 }
 
-export const submitEnquiry: CallHandler<'submitEnquiry'> = async (
+export const submitEnquiry: CallHandler<'submitEnquiry'> = (
   request,
   context,
 ) => {
   const { idempotencyKey, ...fields } = request;
   const { userId, user } = context.caller;
-  if (fields.attachmentRef) {
-    await acceptPhoto(context, {
-      userId,
-      photoRef: fields.attachmentRef,
-      purpose: 'enquiry',
-    });
-  }
-
   const id = deriveDocumentId('enquiry', userId, idempotencyKey);
   return runTransaction(context, async scope => {
     const storedEnquiry = await readDocument(scope, 'enquiries', id);
@@ -54,6 +46,14 @@ export const submitEnquiry: CallHandler<'submitEnquiry'> = async (
       return storedEnquiry;
     }
     await assertBelowDailyLimit(scope, userId);
+    if (fields.attachmentRef) {
+      const acceptScreenshot = await preparePhotoAcceptance(scope, {
+        userId,
+        photoRef: fields.attachmentRef,
+        purpose: 'enquiry',
+      });
+      acceptScreenshot();
+    }
 
     const enquiry: Enquiry = {
       ...fields,
