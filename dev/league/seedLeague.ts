@@ -61,11 +61,18 @@ export async function seedLeague(
     ...(await createSampleEntrants(dependencies)),
     { userId: memberId, alias: 'test_trader', returnPct: '8.42' },
   ];
-  await Promise.all(
-    [endedSeason, activeSeason].flatMap(season =>
-      entrants.map(entrant => addEntry(dependencies, season, entrant)),
+  const pastEntrants = entrants
+    .filter(entrant => !entrant.depositKrw)
+    .map((entrant, index) => ({
+      ...entrant,
+      returnPct: Decimal.mul('3.17', index - 3).toFixed(),
+    }));
+  await Promise.all([
+    ...pastEntrants.map(entrant =>
+      addEntry(dependencies, endedSeason, entrant),
     ),
-  );
+    ...entrants.map(entrant => addEntry(dependencies, activeSeason, entrant)),
+  ]);
   await runTransaction(dependencies, scope => {
     for (const season of [endedSeason, activeSeason, upcomingSeason]) {
       setDocument(scope, 'leagueSeasons', season);

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ENQUIRY_CATEGORIES } from './types';
 
-export const MAX_SUBJECT_LENGTH = 120;
+const MAX_SUBJECT_LENGTH = 120;
 export const MAX_BODY_LENGTH = 5000;
 export const MAX_ENQUIRIES_PER_DAY = 20;
 export const MAX_HOLIDAY_COUNT = 500;

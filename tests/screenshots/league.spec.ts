@@ -63,7 +63,7 @@ test('league for a trader', async ({
   await fundAccount(dependencies, userId, { balances: { KRW: '642000' } });
   await forceLeagueRefresh(dependencies);
   await captureScreen('league-ranked', '+6.42%');
-  await page.getByText(t('league.yourReturn')).click();
+  await page.getByRole('button', { name: t('league.yourReturn') }).click();
   await captureScreen('league-figures', t('league.figures.title'));
   await app.pressControl(t('common.close'));
 

@@ -82,7 +82,7 @@ export const league = {
   readRules: 'Read the rules',
   formula: {
     title: 'The highest return wins',
-    numerator: 'Current value − Start value − Net deposits',
+    numerator: 'Current value −\u00A0Start\u00A0value −\u00A0Net\u00A0deposits',
     denominator: 'Start value',
     spoken:
       'The highest return wins. Return is current value, minus start value, minus net deposits, all divided by start value.',

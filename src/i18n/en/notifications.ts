@@ -32,7 +32,7 @@ export const notifications = {
   channels: {
     fills: {
       title: 'Order fills',
-      description: 'An order’s first and last fill',
+      description: 'The first and last fill',
     },
     transfers: { title: 'Transfers', description: 'Deposits and withdrawals' },
     league: { title: 'League', description: 'Your first and final rank' },

@@ -17,13 +17,13 @@ export const support = {
       fri: 'Fri',
       sat: 'Sat',
     },
-    note: 'Korea time (KST). Closed on weekends and public holidays. You can write to us at any time.',
+    note: 'Korea time (KST). Closed on weekends and public holidays. Write to us at any time.',
     closedNotice:
       'Support is closed now. We read new enquiries from {{opening}} KST.',
   },
   contacts: {
     title: 'Contact us',
-    email: 'Can’t sign in? E-mail us',
+    email: 'Can’t sign in?',
     phone: 'Call us',
     address: 'Visit the offline centre',
   },

@@ -5,7 +5,6 @@ import type { FeePlan } from '../../../domain/reference/types';
 import { AppText } from '../../components/AppText';
 import { Card, InsetPanel } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { KeyValueRow } from '../../components/KeyValueRow';
 import { Column, Row } from '../../components/Layout';
 import { StatusChip } from '../../components/StatusChip';
 import { Touchable } from '../../components/Touchable';
@@ -89,17 +88,21 @@ export function FeePlanCard({
         </Row>
         {days.length > 0 && (
           <InsetPanel>
-            <KeyValueRow
-              label={t('fees.periodCost')}
-              value={t(
-                plan.id === period.heldPlanId
-                  ? 'fees.cost'
-                  : 'fees.hypotheticalCost',
-                {
-                  amount: calculatePlanCostKrw(plan, days),
-                },
-              )}
-            />
+            <Row wrap gap={4} justify="space-between">
+              <AppText size={13} color="textMuted">
+                {t('fees.periodCost')}
+              </AppText>
+              <AppText size={13} weight={600}>
+                {t(
+                  plan.id === period.heldPlanId
+                    ? 'fees.cost'
+                    : 'fees.hypotheticalCost',
+                  {
+                    amount: calculatePlanCostKrw(plan, days),
+                  },
+                )}
+              </AppText>
+            </Row>
           </InsetPanel>
         )}
       </Card>

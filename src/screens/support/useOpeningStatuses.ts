@@ -10,7 +10,7 @@ import type { Loadable } from '../../hooks/loadable';
 import { useLiveDocument } from '../../hooks/useLiveData';
 import { useNow } from '../../hooks/useNow';
 
-export type OpeningStatuses = Record<'support' | 'centre', OpeningStatus>;
+type OpeningStatuses = Record<'support' | 'centre', OpeningStatus>;
 
 /** Follows the device's clock. Has no data until the holidays are loaded. */
 export function useOpeningStatuses(): Loadable<OpeningStatuses> {

@@ -77,7 +77,7 @@ it('lets a visitor write to the contact address', async () => {
   });
   const { device } = await openSupport(undefined);
 
-  await pressControl('Can’t sign in? E-mail us');
+  await pressControl('Can’t sign in?');
 
   expect(device.links.openedUrls).toEqual(['mailto:help@example.com']);
 });
