@@ -6,6 +6,7 @@
   height: 100dvh;
   padding: 0 12px 16px;
   overflow-y: auto;
+  scroll-padding-top: 68px;
   border-right: 1px solid var(--border);
   background: var(--canvas);
 
@@ -22,11 +23,15 @@
 }
 
 .brand {
+  position: sticky;
+  z-index: 1;
+  top: 0;
   display: flex;
   align-items: center;
   gap: 10px;
   height: 68px;
   padding: 0 4px;
+  background: inherit;
   color: var(--text-muted);
   font-size: 13px;
 
@@ -44,7 +49,7 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  height: 32px;
+  height: 30px;
   padding: 0 10px;
   border-radius: 8px;
   font-weight: 500;

@@ -1,13 +1,8 @@
 import { RefusalError } from '../../../domain/core/RefusalError';
 import { MAX_PHOTO_SIZE_BYTES } from '../../../domain/photos/limits';
 import type { PhotoPurpose } from '../../../domain/photos/types';
-import type { ServerDependencies } from '../core/dependencies';
 import { readDocument } from '../core/firestore';
-import {
-  runTransaction,
-  setDocument,
-  type TransactionScope,
-} from '../core/transaction';
+import { setDocument, type TransactionScope } from '../core/transaction';
 import type { PhotoStorage } from './photoStorage';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -53,15 +48,4 @@ export async function preparePhotoAcceptance(
     throw new RefusalError(refusal, { purpose });
   }
   return () => setDocument(scope, 'photos', { ...photo, state: 'accepted' });
-}
-
-/** `preparePhotoAcceptance` in a transaction of its own. */
-export function acceptPhoto(
-  dependencies: ServerDependencies,
-  reference: PhotoReference,
-): Promise<void> {
-  return runTransaction(dependencies, async scope => {
-    const markAccepted = await preparePhotoAcceptance(scope, reference);
-    markAccepted();
-  });
 }

@@ -3,10 +3,10 @@ import { StackHeader } from '../../components/Header';
 import { IconDisc } from '../../components/IconDisc';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Notice } from '../../components/Notice';
+import { PageHeading } from '../../components/PageHeading';
 import { ScrollScreen } from '../../components/Screen';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { ActiveAccountButton } from './ActiveAccountButton';
-import { StepHeading } from './StepHeading';
 
 export function IdentityIntro({ onStart }: { onStart: () => void }) {
   const { t } = useTranslation();
@@ -26,8 +26,8 @@ export function IdentityIntro({ onStart }: { onStart: () => void }) {
           background="accent"
         />
       )}
-      <StepHeading
-        heading={t('kyc.intro.heading')}
+      <PageHeading
+        title={t('kyc.intro.heading')}
         message={t('kyc.intro.message')}
       />
       <MenuGroup>

@@ -9,6 +9,7 @@ import type { IconName } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { Column } from '../../components/Layout';
+import { PageHeading } from '../../components/PageHeading';
 import { ScrollScreen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { TONES } from '../../components/tones';
@@ -20,7 +21,6 @@ import { ActiveAccountButton } from './ActiveAccountButton';
 import { IdentityDetailsCard } from './IdentityDetailsCard';
 import { RejectionReason } from './RejectionReason';
 import { REVIEW_STATE_TONES, ReviewStateChip } from './ReviewStateChip';
-import { StepHeading } from './StepHeading';
 
 const RESULT_ICONS: Record<ReviewState, IconName> = {
   pending: 'clock-outline',
@@ -88,9 +88,9 @@ export function IdentityResult({
           color={color}
           background={tint}
         />
-        <StepHeading
-          align="center"
-          heading={t(`kyc.status.${state}.heading`)}
+        <PageHeading
+          isCentered
+          title={t(`kyc.status.${state}.heading`)}
           message={t(`kyc.status.${state}.message`)}
         />
       </Column>

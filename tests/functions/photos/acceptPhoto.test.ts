@@ -1,5 +1,6 @@
 import { writePhotoFile } from '../../../dev/photos/photoFiles';
-import { acceptPhoto } from '../../../functions/src/photos/acceptPhoto';
+import { runTransaction } from '../../../functions/src/core/transaction';
+import { preparePhotoAcceptance } from '../../../functions/src/photos/acceptPhoto';
 import { deleteUnusedPhotos } from '../../../functions/src/photos/deleteUnusedPhotos';
 import {
   startHostedExchange,
@@ -19,10 +20,13 @@ beforeEach(async () => {
 afterEach(() => exchange.stop());
 
 function acceptSelfie(photoRef: string) {
-  return acceptPhoto(exchange.dependencies, {
-    userId: user.userId,
-    photoRef,
-    purpose: 'selfie',
+  return runTransaction(exchange.dependencies, async scope => {
+    const acceptPhoto = await preparePhotoAcceptance(scope, {
+      userId: user.userId,
+      photoRef,
+      purpose: 'selfie',
+    });
+    acceptPhoto();
   });
 }
 
@@ -31,7 +35,7 @@ async function fetchPhoto(photoRef: string) {
   return fetch(await photoStorage.createViewUrl(photoRef));
 }
 
-describe('acceptPhoto', () => {
+describe('preparePhotoAcceptance', () => {
   it('accepts a JPEG of its owner', async () => {
     const photoRef = await uploadPhoto(user, 'selfie');
 

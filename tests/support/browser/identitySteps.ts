@@ -1,13 +1,7 @@
-import type { TFunction } from 'i18next';
-import type { PreviewApp } from './PreviewApp';
-
-interface AppFixtures {
-  app: PreviewApp;
-  t: TFunction;
-}
+import type { StepContext } from './signInSteps';
 
 export async function fillBankAccount(
-  { app, t }: AppFixtures,
+  { app, t }: StepContext,
   accountNumber: string,
 ) {
   await app.pressControl(t('kyc.details.bank'));
@@ -18,7 +12,7 @@ export async function fillBankAccount(
     .fill(accountNumber);
 }
 
-export async function fillIdentityDetails({ app, t }: AppFixtures) {
+export async function fillIdentityDetails({ app, t }: StepContext) {
   const { page } = app;
   await page.getByLabel(t('kyc.details.legalName')).fill('Sample Applicant');
   await app.pressControl(t('kyc.details.birthDate'));
@@ -29,7 +23,7 @@ export async function fillIdentityDetails({ app, t }: AppFixtures) {
 }
 
 /** Goes from the ID photo step to the review step. */
-export async function takeIdentityPhotos({ app, t }: AppFixtures) {
+export async function takeIdentityPhotos({ app, t }: StepContext) {
   for (const kind of ['id_photo', 'selfie'] as const) {
     await app.page.getByText(t(`kyc.${kind}.heading`)).waitFor();
     await app.pressControl(t('kyc.photo.take'));

@@ -8,10 +8,10 @@ import { InsetPanel } from '../../../components/Card';
 import { StackHeader } from '../../../components/Header';
 import { MfaCodeSheet } from '../../../components/mfa/MfaCodeSheet';
 import { Notice } from '../../../components/Notice';
+import { PageHeading } from '../../../components/PageHeading';
 import { ScrollScreen } from '../../../components/Screen';
 import { showToast } from '../../../components/ToastHost';
 import { UnsavedInputGuard } from '../../../components/UnsavedInputGuard';
-import { StepHeading } from '../StepHeading';
 import { BankAccountInputs } from './BankAccountInputs';
 import { BankAccountRows } from './BankAccountRows';
 import { useBankAccountChangeForm } from './useBankAccountChangeForm';
@@ -41,8 +41,8 @@ export function BankAccountChangeScreen() {
       header={<StackHeader title={t('kyc.bank.change')} />}
       footer={<Button label={t('kyc.continue')} onPress={openConfirmation} />}
     >
-      <StepHeading
-        heading={t('kyc.bank.changeHeading')}
+      <PageHeading
+        title={t('kyc.bank.changeHeading')}
         message={t('kyc.bank.changeMessage')}
       />
       <FormProvider {...form}>

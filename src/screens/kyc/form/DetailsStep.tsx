@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { IdentityDetails } from '../../../../domain/kyc/schemas';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
+import { PageHeading } from '../../../components/PageHeading';
 import { ScrollScreen } from '../../../components/Screen';
 import { BankAccountInputs } from '../bank/BankAccountInputs';
-import { StepHeading } from '../StepHeading';
 import { BirthDateField } from './BirthDateField';
 
 interface DetailsStepProps {
@@ -23,8 +23,8 @@ export function DetailsStep({ header, form, onContinue }: DetailsStepProps) {
       header={header}
       footer={<Button label={t('kyc.continue')} onPress={onContinue} />}
     >
-      <StepHeading
-        heading={t('kyc.details.heading')}
+      <PageHeading
+        title={t('kyc.details.heading')}
         message={t('kyc.details.message')}
       />
       <FormTextField

@@ -5,11 +5,11 @@ import type { IdentityDetails } from '../../../../domain/kyc/schemas';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Row } from '../../../components/Layout';
+import { PageHeading } from '../../../components/PageHeading';
 import { ScrollScreen } from '../../../components/Screen';
 import { TextButton } from '../../../components/TextButton';
 import { IdentityDetailsCard } from '../IdentityDetailsCard';
 import { PhotoUploadTile } from '../photos/PhotoUploadTile';
-import { StepHeading } from '../StepHeading';
 import type { PhotoKind } from './steps';
 import type { IdentityFormState } from './useIdentityForm';
 
@@ -38,8 +38,8 @@ export function ReviewStep({ header, details, form }: ReviewStepProps) {
         </>
       }
     >
-      <StepHeading
-        heading={t('kyc.review.heading')}
+      <PageHeading
+        title={t('kyc.review.heading')}
         message={t('kyc.review.message')}
       />
       <Row gap={12} align="stretch">

@@ -17,7 +17,7 @@ interface PhotoAreaProps {
 export function PhotoArea({ kind, photo }: PhotoAreaProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const height = useIsCompactScreen() ? 120 : 220;
+  const height = useIsCompactScreen() ? 116 : 220;
   const Illustration =
     kind === 'selfie' ? SelfieIllustration : IdCardIllustration;
 

@@ -6,11 +6,11 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
+import { PageHeading } from '../../../components/PageHeading';
 import { ScrollScreen } from '../../../components/Screen';
 import type { PhotoUpload } from '../../../hooks/usePhotoUpload';
 import { useServices } from '../../../hooks/useServices';
 import type { PhotoKind } from '../form/steps';
-import { StepHeading } from '../StepHeading';
 import { CameraCapture } from './CameraCapture';
 import { PhotoArea } from './PhotoArea';
 import { PhotoButtons } from './PhotoButtons';
@@ -65,8 +65,8 @@ export function PhotoStep({
         </>
       }
     >
-      <StepHeading
-        heading={t(`kyc.${kind}.heading`)}
+      <PageHeading
+        title={t(`kyc.${kind}.heading`)}
         message={t(`kyc.${kind}.message`)}
       />
       {camera.problem && (
