@@ -53,5 +53,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   selected: { borderColor: colors.text },
-  fill: { flex: 1, paddingHorizontal: 4 },
+  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
 }));

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -24,11 +25,17 @@ export function EmptyState({
   action,
   tone,
 }: EmptyStateProps) {
+  const isCompact = useIsCompactScreen();
   return (
-    <Column align="center" justify="center" gap={16} style={styles.container}>
+    <Column
+      align="center"
+      justify="center"
+      gap={isCompact ? 12 : 16}
+      style={styles.container}
+    >
       <IconDisc
         name={icon}
-        size={88}
+        size={isCompact ? 64 : 88}
         color={tone && TONES[tone].color}
         background={TONES[tone ?? 'warning'].tint}
       />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Loadable, Paging } from '../hooks/loadable';
+import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { translateError } from '../i18n/translateError';
 import { PAGE_MARGIN } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -28,6 +29,7 @@ export function LoadableList<Item extends { id: string }>({
 }: LoadableListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompactScreen();
   const { data, error, reload, loadMore, isLoadingMore } = loadable;
   return (
     <FlashList
@@ -42,7 +44,7 @@ export function LoadableList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListEmptyComponent={
-        <View style={(data ?? error) && styles.emptyState}>
+        <View style={!isCompact && (data ?? error) && styles.emptyState}>
           <LoadableContent loadable={loadable} skeleton={skeleton}>
             {() => emptyState}
           </LoadableContent>

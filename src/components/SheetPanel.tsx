@@ -18,6 +18,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { PAGE_MARGIN, radius } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -26,8 +27,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 
 export const SHEET_CLOSE_DURATION_MS = 220;
-const HANDLE_HEIGHT = 24;
-const TOP_GAP = 4;
+const HANDLE_HEIGHT = 20;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -48,6 +48,7 @@ export function SheetBody({
   children,
 }: Pick<SheetProps, 'footer' | 'children'>) {
   const styles = useStyles();
+  const paddingTop = useIsCompactScreen() ? 8 : 12;
   return (
     <>
       <ScrollView
@@ -57,7 +58,9 @@ export function SheetBody({
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingTop }]}>{footer}</View>
+      ) : null}
     </>
   );
 }
@@ -134,7 +137,7 @@ export function SheetPanel({
       >
         <BottomSheetView
           style={{
-            maxHeight: windowHeight - insets.top - HANDLE_HEIGHT - TOP_GAP,
+            maxHeight: windowHeight - insets.top - HANDLE_HEIGHT,
             paddingBottom: Math.max(insets.bottom, 12),
           }}
         >
@@ -183,5 +186,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titleRow: { paddingLeft: PAGE_MARGIN, paddingRight: 10, paddingBottom: 4 },
   content: { gap: 12, paddingHorizontal: PAGE_MARGIN },
-  footer: { gap: 8, paddingHorizontal: PAGE_MARGIN, paddingTop: 12 },
+  footer: { gap: 8, paddingHorizontal: PAGE_MARGIN },
 }));

@@ -50,7 +50,7 @@ export const ticket = {
   problems: {
     tick: 'Use a multiple of {{tick}}.',
     decimals: 'Use at most {{decimals}} decimal places.',
-    minimum: 'The minimum is {{minimum}}.',
+    minimum: 'Minimum {{minimum}}',
     funds: 'That needs more than your {{available}}.',
     stop: {
       buy: 'Set the stop above the last price.',

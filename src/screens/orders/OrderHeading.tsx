@@ -17,19 +17,21 @@ export function OrderHeading({ order }: { order: Order }) {
     <Row gap={12}>
       <CoinIcon symbol={symbol} />
       <Column fill>
-        <AppText size={16} weight={600}>
-          <AppText size={16} weight={600} color={getSideColor(order.side)}>
-            {t(`orders.sides.${order.side}`)}
+        <Row gap={8} justify="space-between">
+          <AppText size={16} weight={600}>
+            <AppText size={16} weight={600} color={getSideColor(order.side)}>
+              {t(`orders.sides.${order.side}`)}
+            </AppText>
+            {` ${symbol}`}
           </AppText>
-          {` ${symbol}`}
-        </AppText>
+          <OrderStateChip order={order} />
+        </Row>
         <AppText size={13} color="textMuted">
           {order.orderType === 'limit'
             ? time
             : `${t(`orders.types.${order.orderType}`)} · ${time}`}
         </AppText>
       </Column>
-      <OrderStateChip order={order} />
     </Row>
   );
 }

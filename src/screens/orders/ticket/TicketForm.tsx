@@ -107,7 +107,6 @@ export function TicketForm({
           isEditing={!isReviewing}
           onFocus={focusField}
         />
-        {!problem && <TicketHint form={form} />}
         <Row gap={isCompact ? 4 : 8}>
           {PERCENTAGES.map(percent => (
             <ChoiceChip
@@ -119,6 +118,7 @@ export function TicketForm({
             />
           ))}
         </Row>
+        {!problem && <TicketHint form={form} />}
       </Column>
     </SheetBody>
   );
