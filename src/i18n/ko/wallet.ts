@@ -137,6 +137,6 @@ export const wallet: typeof english = {
       '컨트랙트 호출 요청이에요. 받는 분의 일반 주소를 입력해 주세요.',
     uri_feature_unsupported:
       '지원하지 않는 결제 요청이에요. 일반 온체인 주소를 입력해 주세요.',
-    uri_amount_invalid: '결제 요청의 수량이 올바르지 않습니다.',
+    uri_amount_invalid: '결제 요청의 수량이 올바르지 않아요.',
   },
 };
