@@ -5,7 +5,7 @@ import type { OrderChange } from './matching/types';
 import { getRemainingQty } from './order/orderAmounts';
 import type { BookLevel, Order, PriceLevel } from './types';
 
-export type BookSide = Pick<PriceLevel, 'marketId' | 'side'>;
+type BookSide = Pick<PriceLevel, 'marketId' | 'side'>;
 
 export function createPriceLevel(
   { marketId, side }: BookSide,

@@ -79,7 +79,7 @@ export type OrderCommand = z.input<typeof orderCommandSchema>;
 export type ParsedOrderCommand = z.output<typeof orderCommandSchema>;
 
 /** A refusal of one command that stores nothing. */
-export type CommandErrorCode =
+type CommandErrorCode =
   'not_found' | 'idempotency_key_reused' | 'order_not_open';
 
 /** `order` is as committed, and may be `rejected`. An amend gives the new one. */

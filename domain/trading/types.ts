@@ -184,7 +184,7 @@ export interface TraderState {
 export type QueueName =
   'bids' | 'asks' | 'buyStops' | 'sellStops' | 'activations';
 
-export type QueuePriorities = Partial<Record<QueueName, string>>;
+type QueuePriorities = Partial<Record<QueueName, string>>;
 
 /** What matching carries from one transaction to the next, by market id. */
 export interface MatchingState {

@@ -22,7 +22,7 @@ export interface FaultServerOptions {
 /** After a commit, the callers have not been answered yet. */
 export type CrashPoint = 'before_commit' | 'after_commit';
 
-/** More than any transaction writes that moves no money. */
+/** Skips the small commits that move no money, such as a mail lease. */
 const MIN_CRASH_WRITE_COUNT = 4;
 
 const MAIL_INTERVAL_MS = 5000;

@@ -7,7 +7,7 @@ import {
 } from './FaultTrader';
 import type { RestartableServer } from './startRestartableServer';
 
-export interface LoadPlan {
+interface LoadPlan {
   seed: string;
   traderCount: number;
   commandsPerCall: number;

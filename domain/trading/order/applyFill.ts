@@ -16,7 +16,7 @@ import { finishOrder } from './orderLifecycle';
 
 const AVERAGE_PRICE_DECIMALS = 8;
 
-export type Execution = Pick<Fill, 'price' | 'qty' | 'liquidity'>;
+type Execution = Pick<Fill, 'price' | 'qty' | 'liquidity'>;
 
 /** Each amount is the change in one of the order's rounded running totals. */
 export interface AppliedFill

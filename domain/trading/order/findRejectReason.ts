@@ -4,7 +4,7 @@ import { MAX_OPEN_ORDERS, MAX_ORDER_VALUE_KRW } from '../limits';
 import type { Order, RejectReason } from '../types';
 import { isImmediateOrder } from './orderLifecycle';
 
-export interface PlacementConditions {
+interface PlacementConditions {
   market: Market;
   /** Of the asset that the order locks. */
   availableAmount: DecimalString;

@@ -6,7 +6,7 @@ import {
   getRemainingQty,
 } from './orderAmounts';
 
-export interface OrderOrigin extends Pick<
+interface OrderOrigin extends Pick<
   Order,
   'id' | 'userId' | 'requestHash' | 'sequence' | 'createdAt' | 'replacesOrderId'
 > {

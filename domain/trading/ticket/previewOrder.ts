@@ -21,7 +21,7 @@ import {
 import { roundToTick } from './ticketPrices';
 
 /** The ticket asks again when the expected price deviates by more. */
-export const PRICE_WARNING_RATE = '0.05';
+const PRICE_WARNING_RATE = '0.05';
 
 const PREVIEW_USER_ID = 'preview';
 

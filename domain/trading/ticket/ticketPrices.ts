@@ -8,7 +8,7 @@ import { QUEUES_BY_SIDE } from '../matching/queues';
 import type { OrderBook, Side } from '../types';
 
 /** A market order fills at most this far from the best opposite price. */
-export const MARKET_PROTECTION_RATE = '0.05';
+const MARKET_PROTECTION_RATE = '0.05';
 
 type TickRule = Pick<Market, 'tickSize'>;
 

@@ -13,7 +13,7 @@ import type { TraderState } from '../../../domain/trading/types';
 import { readDocumentGroups } from '../core/readDocumentGroups';
 import type { TransactionScope } from '../core/transaction';
 
-export interface SettlementInputs {
+interface SettlementInputs {
   ledger: Ledger;
   traderStates: TraderState[];
   /** Read only if the batch has a trade. */

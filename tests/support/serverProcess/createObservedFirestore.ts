@@ -2,7 +2,7 @@ import { Firestore } from 'firebase-admin/firestore';
 import { configureFirestore } from '../../../functions/src/core/firestore';
 
 /** The fields of Firestore's RPC messages that observers use. */
-export interface FirestoreMessage {
+interface FirestoreMessage {
   documents?: unknown[];
   document?: unknown;
   writes?: unknown[];
