@@ -2,5 +2,5 @@ import type { ComponentType } from 'react';
 
 /** The screen component of each route of one area. */
 export type ScreenMap<Routes> = {
-  [Name in keyof Routes]?: ComponentType<{ route: { params: Routes[Name] } }>;
+  [Name in keyof Routes]: ComponentType<{ route: { params: Routes[Name] } }>;
 };

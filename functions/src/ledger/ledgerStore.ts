@@ -7,34 +7,20 @@ import { Ledger } from '../../../domain/ledger/Ledger';
 import { getDocumentRef, readDocuments } from '../core/firestore';
 import type { TransactionScope } from '../core/transaction';
 
-/** Reads the balances in `keys` that `ledger` does not hold yet. */
-export async function loadBalances(
-  scope: TransactionScope,
-  ledger: Ledger,
-  keys: readonly BalanceKey[],
-): Promise<void> {
-  const missingKeys = new Map(
-    keys
-      .filter(key => !ledger.hasBalance(key))
-      .map(key => [getBalanceId(key), key]),
-  );
-  const balances = await readDocuments(scope, 'balances', [
-    ...missingKeys.keys(),
-  ]);
-  ledger.addBalances(
-    [...missingKeys.values()].map(
-      (key, index) => balances[index] ?? createEmptyBalance(key),
-    ),
-  );
-}
-
+/** Reads the balances that the transaction's entries will change. */
 export async function openLedger(
   scope: TransactionScope,
   keys: readonly BalanceKey[],
 ): Promise<Ledger> {
-  const ledger = new Ledger(scope.now);
-  await loadBalances(scope, ledger, keys);
-  return ledger;
+  const balances = await readDocuments(
+    scope,
+    'balances',
+    keys.map(getBalanceId),
+  );
+  return new Ledger(
+    scope.now,
+    keys.map((key, index) => balances[index] ?? createEmptyBalance(key)),
+  );
 }
 
 /** The only writer of balances and ledger entries. */

@@ -6,7 +6,7 @@ import {
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 
-export const SAMPLE_ID = 'unknown-id-0001';
+const SAMPLE_ID = 'unknown-id-0001';
 export const SAMPLE_DECIMAL = '10000';
 
 /** Fields whose format a JSON schema does not describe. */
