@@ -66,5 +66,11 @@ export default defineConfig({
       resolve: { extensions: EXTENSIONS },
     },
   },
-  server: { host: '127.0.0.1', strictPort: true, forwardConsole: false },
+  server: {
+    host: '127.0.0.1',
+    strictPort: true,
+    forwardConsole: false,
+    // Compiles the app while the emulators start.
+    warmup: { clientFiles: ['./preview/main.tsx'] },
+  },
 });

@@ -1,12 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { getDataDirectory } from '../environment/dataDirectory';
 import { getPortOffset, getPorts } from '../environment/processEnvironment';
 
 export const PHOTO_BUCKET_NAME = 'demo-naru-photos';
 
 export function getPhotoDirectory(): string {
-  return path.resolve('.dev-data', `photos-${getPortOffset()}`);
+  return path.join(getDataDirectory(), `photos-${getPortOffset()}`);
 }
 
 /** Stores a photo's file without an upload. */

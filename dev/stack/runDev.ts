@@ -4,6 +4,7 @@ import path from 'node:path';
 import { HEARTBEAT_DOCUMENT_ID } from '../../domain/core/contract';
 import { readDocument } from '../../functions/src/core/firestore';
 import { TEST_LOGINS, TEST_PASSWORD } from '../accounts/testLogins';
+import { getDataDirectory } from '../environment/dataDirectory';
 import { isPortOpen } from '../environment/network';
 import { LOOPBACK_HOST, getLoopbackUrl } from '../environment/ports';
 import { requireProgram } from '../environment/prerequisites';
@@ -19,7 +20,10 @@ import { seedDevData } from './seedDevData';
 import { startBackend } from './startBackend';
 import { startProcess } from './startProcess';
 
-const DATA_DIRECTORY = path.resolve('.dev-data');
+/** An export replaces its whole directory, so the photos lie beside this one. */
+const EXPORT_DIRECTORY = path.join(getDataDirectory(), 'emulators');
+
+const LOG_DIRECTORY = `build/logs/${getPortOffset()}`;
 
 async function requireFreePorts() {
   for (const [name, port] of Object.entries(getPorts())) {
@@ -36,7 +40,7 @@ async function startBundlers() {
   const metro = startProcess(
     'react-native',
     ['start', `--host=${LOOPBACK_HOST}`, `--port=${getPorts().metro}`],
-    { logFile: 'build/logs/metro.log' },
+    { logFile: `${LOG_DIRECTORY}/metro.log` },
   );
   const vite = startProcess(
     'vite',
@@ -46,7 +50,7 @@ async function startBundlers() {
       '--logLevel=info',
     ],
     {
-      logFile: 'build/logs/vite.log',
+      logFile: `${LOG_DIRECTORY}/vite.log`,
     },
   );
   await Promise.all([
@@ -81,8 +85,8 @@ async function main() {
   process.on('SIGINT', exitAtOnce).on('SIGTERM', exitAtOnce);
 
   console.log('Starting the emulators, Metro and the preview…');
-  const importArguments = existsSync(DATA_DIRECTORY)
-    ? [`--import=${DATA_DIRECTORY}`]
+  const importArguments = existsSync(EXPORT_DIRECTORY)
+    ? [`--import=${EXPORT_DIRECTORY}`]
     : [];
   const [backend] = await Promise.all([
     startBackend(importArguments),
@@ -104,7 +108,7 @@ async function main() {
     process.off(signal, exitAtOnce).on(signal, () => controller.abort());
   }
   await once(controller.signal, 'abort');
-  await backend.exportData(DATA_DIRECTORY);
+  await backend.exportData(EXPORT_DIRECTORY);
   await backend.stop();
   process.exit(0);
 }
