@@ -1,5 +1,4 @@
 import type { Ticker } from '../marketData/types';
-import { Decimal } from '../money/decimal';
 import type { Asset, Language, Market } from '../reference/types';
 import { matchesSearch } from './matchesSearch';
 
@@ -19,12 +18,12 @@ export interface MarketListing {
   asset: Asset;
 }
 
-/** Larger values sort first. */
+/** Larger values sort first. Plain numbers, because every tick sorts again. */
 const SORT_VALUE_GETTERS = {
-  turnover: (ticker: Ticker) => new Decimal(ticker.turnover24h),
-  gainers: (ticker: Ticker) => new Decimal(ticker.change24hPct),
-  losers: (ticker: Ticker) => new Decimal(ticker.change24hPct).negated(),
-  price: (ticker: Ticker) => new Decimal(ticker.last),
+  turnover: (ticker: Ticker) => Number(ticker.turnover24h),
+  gainers: (ticker: Ticker) => Number(ticker.change24hPct),
+  losers: (ticker: Ticker) => -Number(ticker.change24hPct),
+  price: (ticker: Ticker) => Number(ticker.last),
 };
 
 export function getAssetSearchNames(asset: Asset): string[] {
@@ -64,11 +63,9 @@ export function sortMarkets(
       const ticker = tickers[listing.id];
       return {
         listing,
-        value: ticker
-          ? SORT_VALUE_GETTERS[sort](ticker)
-          : new Decimal(-Infinity),
+        value: ticker ? SORT_VALUE_GETTERS[sort](ticker) : -Number.MAX_VALUE,
       };
     })
-    .sort((a, b) => b.value.comparedTo(a.value))
+    .sort((a, b) => b.value - a.value)
     .map(({ listing }) => listing);
 }

@@ -1,22 +1,30 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import { formatPrice } from '../../../../domain/format/amounts';
 import type { DecimalString } from '../../../../domain/money/decimal';
 import type { BookLevel, Side } from '../../../../domain/trading/types';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { getSideColor } from '../../../theme/theme';
 import { createThemedStyles } from '../../../theme/useTheme';
 import { formatMarketQty } from './formatMarketQty';
 
 export const BOOK_ROW_HEIGHT = 34;
 
+const MIN_BAR_SCALE = 0.01;
+
 interface BookLevelRowProps extends BookLevel {
   side: Side;
   tickSize: DecimalString;
-  /** The length of the depth bar, from 0 to 100. */
-  depthPercent: number;
+  /** The quantity of a full-width bar. Shared, so a change renders no row. */
+  depthScale: DerivedValue<number>;
   hasOwnOrder: boolean;
   onSelect: (levelSide: Side, price: DecimalString) => void;
 }
@@ -26,12 +34,18 @@ export const BookLevelRow = memo(function BookLevelRow({
   price,
   qty,
   tickSize,
-  depthPercent,
+  depthScale,
   hasOwnOrder,
   onSelect,
 }: BookLevelRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactScreen();
+  const barStyle = useAnimatedStyle(() => ({
+    transform: [
+      { scaleX: clamp(Number(qty) / depthScale.get(), MIN_BAR_SCALE, 1) },
+    ],
+  }));
   const texts = {
     price: formatPrice(price, tickSize),
     qty: formatMarketQty(qty),
@@ -45,19 +59,24 @@ export const BookLevelRow = memo(function BookLevelRow({
       onPress={() => onSelect(side, price)}
       style={[styles.row, side === 'buy' && styles.bidRow]}
     >
-      <View
+      <Animated.View
         style={[
           styles.bar,
           side === 'buy' ? styles.bidBar : styles.askBar,
-          { width: `${depthPercent}%` },
+          barStyle,
         ]}
       />
-      <AppText weight={600} color={getSideColor(side)} style={styles.price}>
+      <AppText
+        size={isCompact ? 13 : 14}
+        weight={600}
+        color={getSideColor(side)}
+        style={styles.price}
+      >
         {texts.price}
       </AppText>
       {hasOwnOrder && <View style={styles.ownOrderDot} />}
       <AppText
-        size={13}
+        size={isCompact ? 12 : 13}
         align={side === 'buy' ? 'left' : 'right'}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -72,9 +91,9 @@ export const BookLevelRow = memo(function BookLevelRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { height: BOOK_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   bidRow: { flexDirection: 'row-reverse' },
-  bar: { position: 'absolute', top: 1, bottom: 1 },
-  bidBar: { right: 0, backgroundColor: colors.priceUpTint },
-  askBar: { left: 0, backgroundColor: colors.priceDownTint },
+  bar: { position: 'absolute', top: 1, bottom: 1, left: 0, right: 0 },
+  bidBar: { transformOrigin: 'right', backgroundColor: colors.priceUpTint },
+  askBar: { transformOrigin: 'left', backgroundColor: colors.priceDownTint },
   price: { flexShrink: 0, paddingHorizontal: 5 },
   qty: { flex: 1 },
   ownOrderDot: {

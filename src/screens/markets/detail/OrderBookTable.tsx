@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useDerivedValue } from 'react-native-reanimated';
 import { formatPrice } from '../../../../domain/format/amounts';
 import {
   subtractAmounts,
@@ -21,13 +22,14 @@ import { TableSkeleton } from './TableSkeleton';
 
 /**
  * The quantity of a full-width bar: the largest level, rounded up to a power
- * of √2 so that most updates leave the other rows unchanged.
+ * of √2 so that most updates leave the other bars unchanged.
  */
-function getDepthScale({ bids, asks }: OrderBook): number {
+function useDepthScale({ bids, asks }: OrderBook) {
   const maxQty = Math.max(
     ...[...bids, ...asks].map(level => Number(level.qty)),
   );
-  return Math.SQRT2 ** Math.ceil(2 * Math.log2(maxQty));
+  const depthScale = Math.SQRT2 ** Math.ceil(2 * Math.log2(maxQty));
+  return useDerivedValue(() => depthScale);
 }
 
 interface OrderBookTableProps {
@@ -35,17 +37,27 @@ interface OrderBookTableProps {
   onSelectLevel: (levelSide: Side, price: DecimalString) => void;
 }
 
-export function OrderBookTable({ market, onSelectLevel }: OrderBookTableProps) {
+function BookLevels({
+  book,
+  market,
+  onSelectLevel,
+}: OrderBookTableProps & { book: OrderBook }) {
   const { t } = useTranslation();
-  const orderBook = useLiveDocument('orderbook', market.id);
+  const depthScale = useDepthScale(book);
   const ownOrders = useMarketOrders(market.id).data ?? [];
   const ownPrices = new Set(
     ownOrders
       .filter(order => order.bookPriority !== undefined)
       .map(order => order.price),
   );
+  const [bestBid] = book.bids;
+  const [bestAsk] = book.asks;
+  const spread =
+    bestBid &&
+    bestAsk &&
+    formatPrice(subtractAmounts(bestAsk.price, bestBid.price), market.tickSize);
 
-  const renderSide = (side: Side, levels: BookLevel[], depthScale: number) => (
+  const renderSide = (side: Side, levels: BookLevel[]) => (
     <Column fill>
       {levels.map(level => (
         <BookLevelRow
@@ -53,7 +65,7 @@ export function OrderBookTable({ market, onSelectLevel }: OrderBookTableProps) {
           {...level}
           side={side}
           tickSize={market.tickSize}
-          depthPercent={Math.ceil((100 * Number(level.qty)) / depthScale)}
+          depthScale={depthScale}
           hasOwnOrder={ownPrices.has(level.price)}
           onSelect={onSelectLevel}
         />
@@ -61,44 +73,37 @@ export function OrderBookTable({ market, onSelectLevel }: OrderBookTableProps) {
     </Column>
   );
 
-  function renderBook(book: OrderBook | null) {
-    if (!book || book.bids.length + book.asks.length === 0) {
-      return (
-        <EmptyState
-          icon="book-open-outline"
-          title={t('markets.book.emptyTitle')}
-          message={t('markets.book.emptyMessage')}
-        />
-      );
-    }
-    const [bestBid] = book.bids;
-    const [bestAsk] = book.asks;
-    const spread =
-      bestBid &&
-      bestAsk &&
-      formatPrice(
-        subtractAmounts(bestAsk.price, bestBid.price),
-        market.tickSize,
-      );
-    const depthScale = getDepthScale(book);
-    return (
-      <>
-        <ColumnHeadings
-          left={t('markets.book.bid', { symbol: market.base })}
-          centre={t('markets.book.spread', { spread: spread ?? '–' })}
-          right={t('markets.book.ask', { symbol: market.base })}
-        />
-        <Row gap={2} align="flex-start">
-          {renderSide('buy', book.bids, depthScale)}
-          {renderSide('sell', book.asks, depthScale)}
-        </Row>
-      </>
-    );
-  }
+  return (
+    <>
+      <ColumnHeadings
+        left={t('markets.book.bid', { symbol: market.base })}
+        centre={t('markets.book.spread', { spread: spread ?? '–' })}
+        right={t('markets.book.ask', { symbol: market.base })}
+      />
+      <Row gap={2} align="flex-start">
+        {renderSide('buy', book.bids)}
+        {renderSide('sell', book.asks)}
+      </Row>
+    </>
+  );
+}
 
+export function OrderBookTable(props: OrderBookTableProps) {
+  const { t } = useTranslation();
+  const orderBook = useLiveDocument('orderbook', props.market.id);
   return (
     <LoadableContent loadable={orderBook} skeleton={<TableSkeleton />}>
-      {renderBook}
+      {book =>
+        book && book.bids.length + book.asks.length > 0 ? (
+          <BookLevels {...props} book={book} />
+        ) : (
+          <EmptyState
+            icon="book-open-outline"
+            title={t('markets.book.emptyTitle')}
+            message={t('markets.book.emptyMessage')}
+          />
+        )
+      }
     </LoadableContent>
   );
 }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { RefusalError } from '../../../../domain/core/RefusalError';
 import { getBalanceTotal } from '../../../../domain/ledger/accounts';
 import {
@@ -27,7 +28,6 @@ export function useMarketListings(
   const language = useLanguage();
   const assets = useMarketData(state => state.assets);
   const markets = useMarketData(state => state.markets);
-  const tickers = useMarketData(state => state.tickers);
   const isStale = useMarketData(state => state.feedState === 'stale');
   const hasPrices = useMarketData(state => state.lastUpdateAt !== undefined);
   const { favouriteMarketIds } = useFavouriteMarkets();
@@ -51,10 +51,15 @@ export function useMarketListings(
     );
   }, [markets, assets, query, filter, favouriteMarketIds, balances]);
 
+  // A tick renders the list only if it changes the order.
+  const sortedListings = useMarketData(
+    useShallow(({ tickers }) =>
+      sortMarkets(filteredListings, tickers, sort, language),
+    ),
+  );
+
   return {
-    data: hasPrices
-      ? sortMarkets(filteredListings, tickers, sort, language)
-      : undefined,
+    data: hasPrices ? sortedListings : undefined,
     error: isStale ? new RefusalError('offline') : undefined,
     reload: marketData.reconnect,
   };
