@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
@@ -17,13 +18,14 @@ const FLING_SECONDS = 0.12;
 export function useCarousel(cardPitch: number) {
   const position = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
   const [target, setTarget] = useState({ position: 0, isManual: false });
   const moveToPosition = (nextPosition: number) =>
     setTarget({ position: nextPosition, isManual: true });
 
   useEffect(() => {
     position.set(withTiming(target.position, SLIDE_TIMING));
-    if (target.isManual || isMotionReduced) {
+    if (target.isManual || isMotionReduced || !isFocused) {
       return undefined;
     }
     const timer = setTimeout(
@@ -31,7 +33,7 @@ export function useCarousel(cardPitch: number) {
       AUTO_ADVANCE_INTERVAL_MS,
     );
     return () => clearTimeout(timer);
-  }, [target, isMotionReduced, position]);
+  }, [target, isMotionReduced, isFocused, position]);
 
   const dragGesture = Gesture.Pan()
     .onChange(({ changeX }) =>
