@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '../../../domain/time/duration';
 import type { AppServices } from '../../services/types';
@@ -33,7 +34,8 @@ export function createMarketDataStore(services: AppServices) {
 
   function publishState(update: Partial<MarketDataState>) {
     const previousFeedState = store.getState().feedState;
-    store.setState(update);
+    // A restarted feed sends every document again; equal ones render nothing.
+    store.setState(state => replaceEqualDeep(state, { ...state, ...update }));
     if (
       store.getState().feedState !== previousFeedState ||
       clock.now() - savedAt >= SAVE_INTERVAL_MS

@@ -99,7 +99,11 @@ export function MarketDetailContent({
           ]}
         >
           {tab === 'book' && (
-            <OrderBookTable market={market} onSelectLevel={openTicketAtLevel} />
+            <OrderBookTable
+              market={market}
+              ownOrders={orders.data ?? []}
+              onSelectLevel={openTicketAtLevel}
+            />
           )}
           {tab === 'trades' && <RecentTradeTable market={market} />}
           {tab === 'orders' && (

@@ -8,6 +8,7 @@ import {
 import type { Market } from '../../../../domain/reference/types';
 import type {
   BookLevel,
+  Order,
   OrderBook,
   Side,
 } from '../../../../domain/trading/types';
@@ -15,7 +16,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Column, Row } from '../../../components/Layout';
 import { LoadableContent } from '../../../components/LoadableContent';
 import { useLiveDocument } from '../../../hooks/useLiveData';
-import { useMarketOrders } from '../../orders/useMarketOrders';
 import { BookLevelRow } from './BookLevelRow';
 import { ColumnHeadings } from './ColumnHeadings';
 import { TableSkeleton } from './TableSkeleton';
@@ -34,17 +34,18 @@ function useDepthScale({ bids, asks }: OrderBook) {
 
 interface OrderBookTableProps {
   market: Market;
+  ownOrders: readonly Order[];
   onSelectLevel: (levelSide: Side, price: DecimalString) => void;
 }
 
 function BookLevels({
   book,
   market,
+  ownOrders,
   onSelectLevel,
 }: OrderBookTableProps & { book: OrderBook }) {
   const { t } = useTranslation();
   const depthScale = useDepthScale(book);
-  const ownOrders = useMarketOrders(market.id).data ?? [];
   const ownPrices = new Set(
     ownOrders
       .filter(order => order.bookPriority !== undefined)
