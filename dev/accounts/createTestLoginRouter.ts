@@ -8,7 +8,6 @@ import {
   readDocuments,
   readQuery,
 } from '../../functions/src/core/firestore';
-import { listPasswordResetLinks } from './identityToolkit';
 import { TEST_LOGINS, type PanelLogin } from './testLogins';
 import { TOTP_STEP_MS } from './totpStep';
 
@@ -45,20 +44,17 @@ async function readCurrentCodes(
   };
 }
 
-/** Stands in for each account's authenticator app and reset e-mail. */
+/** Stands in for each account's authenticator app. */
 export function createTestLoginRouter(
   dependencies: ServerDependencies,
 ): Router {
   return Router().get('/', async (_, response) => {
     const users = await readPanelUsers(dependencies);
-    const resetLinks = await listPasswordResetLinks();
     const logins = users.map(async (user): Promise<PanelLogin> => ({
       email: user.email,
       description:
         Object.values(TEST_LOGINS).find(({ id }) => id === user.id)
           ?.description ?? 'Signed up in the app',
-      passwordResetUrl: resetLinks.find(({ email }) => email === user.email)
-        ?.oobLink,
       ...(await readCurrentCodes(dependencies, user)),
     }));
     response.json(await Promise.all(logins));

@@ -38,5 +38,4 @@ export interface PanelLogin {
   isCodeUsed: boolean;
   /** From the new secret, while the authenticator is being replaced. */
   replacementCode?: string;
-  passwordResetUrl?: string;
 }

@@ -22,20 +22,12 @@ function CopyButton({ text, label }: { text: string; label: string }) {
 }
 
 function LoginRow({ login }: { login: PanelLogin }) {
-  const { email, code, replacementCode, passwordResetUrl } = login;
+  const { email, code, replacementCode } = login;
   return (
     <div className="row">
       <div>
         <strong>{email}</strong>
         <p className="muted">{login.description}</p>
-        {passwordResetUrl && (
-          <a
-            href={`${passwordResetUrl}&newPassword=${TEST_PASSWORD}`}
-            target="_blank"
-          >
-            Follow the reset link (sets the test password)
-          </a>
-        )}
       </div>
       <div className="row">
         {login.isCodeUsed && <span className="muted">Used</span>}
