@@ -10,14 +10,21 @@ export function HeroCard({ children }: { children: ReactNode }) {
   const gradientId = useId();
   return (
     <View style={styles.card}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      {/* A native shape caches a percentage size; a view box follows resizing. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset="0" stopColor={palettes.dark.border} />
             <Stop offset="1" stopColor={palettes.dark.background} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
       <View style={styles.content}>
         <DarkThemeScope>{children}</DarkThemeScope>
