@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { size } from '../theme/tokens';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
@@ -30,9 +31,7 @@ export function Checkbox({ label, isChecked, onChange, error }: CheckboxProps) {
         <AppText>{label}</AppText>
       </Touchable>
       {error !== undefined && (
-        <AppText role="alert" size={13} color="error" style={styles.error}>
-          {error}
-        </AppText>
+        <ErrorText style={styles.error}>{error}</ErrorText>
       )}
     </Column>
   );

@@ -26,6 +26,8 @@ export function CoverableView(viewProps: ViewProps) {
         // Otherwise the native children would move whenever these props change.
         collapsable={false}
         aria-modal={viewProps['aria-modal'] && !isCovered}
+        // A native View ignores `aria-modal`.
+        accessibilityElementsHidden={isCovered}
         importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       />
     </CoverContext>

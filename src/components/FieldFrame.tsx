@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radius, size } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
 
 export interface FieldProps {
@@ -29,8 +30,6 @@ export function FieldFrame({
 }: FieldFrameProps) {
   const styles = useStyles();
   const hasError = error !== undefined;
-  const message = error ?? hint;
-  const color = hasError ? 'error' : 'textMuted';
   return (
     <View style={styles.field}>
       <View
@@ -47,20 +46,16 @@ export function FieldFrame({
       <AppText
         aria-hidden
         size={12}
-        color={color}
+        color={hasError ? 'error' : 'textMuted'}
         numberOfLines={1}
         style={styles.label}
       >
         {label}
       </AppText>
-      {message !== undefined && (
-        <AppText
-          role={hasError ? 'alert' : undefined}
-          size={13}
-          color={color}
-          style={styles.message}
-        >
-          {message}
+      {hasError && <ErrorText style={styles.message}>{error}</ErrorText>}
+      {!hasError && hint !== undefined && (
+        <AppText size={13} color="textMuted" style={styles.message}>
+          {hint}
         </AppText>
       )}
     </View>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -30,12 +31,13 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const { color, tint, icon: toneIcon } = TONES[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <Row gap={12} style={[styles.notice, { backgroundColor: colors[tint] }]}>
       <Icon name={icon ?? toneIcon} size={20} color={color} />
       <AppText
         role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
+
         color={color}
         style={styles.message}
       >

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { translateError } from '../../i18n/translateError';
 import { useTheme } from '../../theme/useTheme';
-import { AppText } from '../AppText';
+import { ErrorText } from '../ErrorText';
 import { Keypad } from '../Keypad';
 import { Column, Row } from '../Layout';
 import { TextButton } from '../TextButton';
@@ -32,16 +32,12 @@ export function CodeKeypad({
           />
         )}
         {hasError && (
-          <AppText
-            role="alert"
-            aria-live="polite"
-            size={13}
-            color="error"
+          <ErrorText
             align={canRetry ? 'left' : 'center'}
             style={styles.message}
           >
             {translateError(t, refusal)}
-          </AppText>
+          </ErrorText>
         )}
         {canRetry && (
           <TextButton

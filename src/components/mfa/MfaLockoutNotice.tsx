@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../AppText';
+import { ErrorText } from '../ErrorText';
 import { IconDisc } from '../IconDisc';
 import { Column } from '../Layout';
 
@@ -14,9 +15,9 @@ export function MfaLockoutNotice({ countdown }: { countdown: string }) {
         background="errorTint"
       />
       <Column gap={4}>
-        <AppText role="alert" color="error" weight={500} align="center">
+        <ErrorText size={14} weight={500} align="center">
           {t('auth.code.lockedTitle')}
-        </AppText>
+        </ErrorText>
         <AppText role="timer" size={24} weight={700} align="center">
           {t('auth.code.lockedCountdown', { countdown })}
         </AppText>

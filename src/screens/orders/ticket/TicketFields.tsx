@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatAssetAmount } from '../../../../domain/format/amounts';
 import { calculateMinQty } from '../../../../domain/trading/ticket/ticketSizes';
-import { AppText } from '../../../components/AppText';
+import { ErrorText } from '../../../components/ErrorText';
 import { IconDisc } from '../../../components/IconDisc';
 import { Row } from '../../../components/Layout';
 import { TextButton } from '../../../components/TextButton';
@@ -101,9 +101,7 @@ export function TicketFields({
         </AmountField>
         {errorMessage !== undefined && (
           <Row gap={8} justify="space-between" style={styles.message}>
-            <AppText role="alert" size={13} color="error">
-              {errorMessage}
-            </AppText>
+            <ErrorText>{errorMessage}</ErrorText>
             {problem?.reason === 'order_below_minimum' &&
               !editor.pasteError && (
                 <Row style={styles.minimumButton}>
