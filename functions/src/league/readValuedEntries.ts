@@ -21,16 +21,16 @@ import {
   type ReadScope,
 } from '../core/firestore';
 import type { RefreshLease } from './refreshLease';
+import { splitIntoPages } from './splitIntoPages';
 
-export const ENTRY_PAGE_SIZE = 250;
-const TRANSFER_PAGE_SIZE = 1000;
+const QUERY_PAGE_SIZE = 2500;
 
 async function readTransfersByUser(scope: ReadScope, season: LeagueSeason) {
   const query = queryTransfersCompletedSince(
     getTransferCutoff(season.startsAt),
   );
   const transfersByUser = new Map<string, Transfer[]>();
-  for await (const page of readPages(scope, query, TRANSFER_PAGE_SIZE)) {
+  for await (const page of readPages(scope, query, QUERY_PAGE_SIZE)) {
     for (const transfer of page) {
       const transfers = transfersByUser.get(transfer.userId) ?? [];
       transfers.push(transfer);
@@ -81,8 +81,12 @@ async function valueEntries(
 
   const entries: LeagueEntry[] = [];
   const query = querySeasonEntries(season.id);
-  for await (const page of readPages(scope, query, ENTRY_PAGE_SIZE)) {
-    entries.push(...(season.state === 'ended' ? page : await valuePage(page)));
+  for await (const results of readPages(scope, query, QUERY_PAGE_SIZE)) {
+    for (const page of splitIntoPages(results)) {
+      entries.push(
+        ...(season.state === 'ended' ? page : await valuePage(page)),
+      );
+    }
   }
   return entries;
 }

@@ -6,12 +6,13 @@ import type { ServerDependencies } from '../core/dependencies';
 import { readQuery } from '../core/firestore';
 import { setDocument, type TransactionScope } from '../core/transaction';
 import { addNotification } from '../notifications/addNotification';
-import { ENTRY_PAGE_SIZE, readValuedEntries } from './readValuedEntries';
+import { readValuedEntries } from './readValuedEntries';
 import {
   acquireLease,
   writeUnderLease,
   type RefreshLease,
 } from './refreshLease';
+import { splitIntoPages } from './splitIntoPages';
 
 async function refreshSeason(
   dependencies: ServerDependencies,
@@ -52,8 +53,7 @@ async function refreshSeason(
     }
   }
 
-  for (let index = 0; index < entries.length; index += ENTRY_PAGE_SIZE) {
-    const page = entries.slice(index, index + ENTRY_PAGE_SIZE);
+  for (const page of splitIntoPages(entries)) {
     const isWritten = await writeUnderLease(dependencies, lease, scope =>
       page.forEach(entry => writeEntry(scope, entry)),
     );
