@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
+import type { CollectionName, DocumentOf } from '../../../domain/contract';
 import { RefusalError } from '../../../domain/core/RefusalError';
+import { readDocument, type ReadScope } from './firestore';
 
 /** 128 bits of SHA-256, as hexadecimal. */
 function hashJson(value: unknown): string {
@@ -30,4 +32,25 @@ export function assertSameRequest(
   if (record.requestHash !== hashRequest(request)) {
     throw new RefusalError('idempotency_key_reused');
   }
+}
+
+/** The collections whose documents store the hash of their request. */
+type IdempotentCollection = {
+  [Name in CollectionName]: DocumentOf<Name> extends { requestHash?: string }
+    ? Name
+    : never;
+}[CollectionName];
+
+/** Returns the record that an earlier attempt of `request` stored under `id`. */
+export async function readFirstResult<Name extends IdempotentCollection>(
+  scope: ReadScope,
+  collection: Name,
+  id: string,
+  request: object,
+): Promise<DocumentOf<Name> | undefined> {
+  const record = await readDocument(scope, collection, id);
+  if (record) {
+    assertSameRequest(record, request);
+  }
+  return record;
 }

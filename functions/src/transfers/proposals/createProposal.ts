@@ -1,9 +1,8 @@
 import type { DepositProposal } from '../../../../domain/transfers/custodyTypes';
-import { readDocument } from '../../core/firestore';
 import {
-  assertSameRequest,
   deriveDocumentId,
   hashRequest,
+  readFirstResult,
 } from '../../core/idempotency';
 import type { CallContext } from '../../core/serverArea';
 import {
@@ -32,10 +31,14 @@ export function createProposal(
     request.idempotencyKey,
   );
   return runTransaction(context, async scope => {
-    const repeated = await readDocument(scope, 'depositProposals', id);
-    if (repeated) {
-      assertSameRequest(repeated, request);
-      return repeated;
+    const firstResult = await readFirstResult(
+      scope,
+      'depositProposals',
+      id,
+      request,
+    );
+    if (firstResult) {
+      return firstResult;
     }
     const terms = await readTerms(scope);
     const { depositId } = await requireUnsettledDeposit(scope, terms.deposit);

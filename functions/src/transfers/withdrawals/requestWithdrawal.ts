@@ -1,21 +1,15 @@
 import type { ParsedRequestOf } from '../../../../domain/contract';
-import { findAccessRefusal } from '../../../../domain/core/access';
-import { RefusalError } from '../../../../domain/core/RefusalError';
 import { createWithdrawalLockEntry } from '../../../../domain/transfers/transferEntries';
 import type { Transfer } from '../../../../domain/transfers/types';
 import { prepareSecurityMail } from '../../auth/securityMail';
 import { verifyActionCode } from '../../auth/verifyActionCode';
 import type { SessionCaller } from '../../core/authorizeCaller';
 import {
-  readDocument,
-  requireDocument,
-  type ReadScope,
-} from '../../core/firestore';
-import {
-  assertSameRequest,
   deriveDocumentId,
   hashRequest,
+  readFirstResult,
 } from '../../core/idempotency';
+import { requireVerifiedUser } from '../../core/requireVerifiedUser';
 import type { CallHandler } from '../../core/serverArea';
 import { runTransaction, type TransactionScope } from '../../core/transaction';
 import { enqueueWithdrawalPayout } from '../payouts/payoutQueue';
@@ -24,29 +18,13 @@ import { assessWithdrawal } from './assessWithdrawal';
 
 type WithdrawalRequest = ParsedRequestOf<'requestWithdrawal'>;
 
-async function readRepeatedWithdrawal(
-  scope: ReadScope,
-  transferId: string,
-  request: WithdrawalRequest,
-): Promise<Transfer | undefined> {
-  const transfer = await readDocument(scope, 'transfers', transferId);
-  if (transfer) {
-    assertSameRequest(transfer, request);
-  }
-  return transfer;
-}
-
 async function createWithdrawal(
   scope: TransactionScope,
   { userId, session }: SessionCaller,
   transferId: string,
   request: WithdrawalRequest,
 ): Promise<Transfer> {
-  const user = await requireDocument(scope, 'users', userId);
-  const accessRefusal = findAccessRefusal(user, 'verified');
-  if (accessRefusal) {
-    throw new RefusalError(accessRefusal);
-  }
+  const user = await requireVerifiedUser(scope, userId);
   const { quote, destinationFields } = await assessWithdrawal(
     scope,
     user,
@@ -91,9 +69,14 @@ export const requestWithdrawal: CallHandler<'requestWithdrawal'> = async (
     caller.userId,
     request.idempotencyKey,
   );
-  const repeated = await readRepeatedWithdrawal(context, transferId, request);
-  if (repeated) {
-    return repeated;
+  const firstResult = await readFirstResult(
+    context,
+    'transfers',
+    transferId,
+    request,
+  );
+  if (firstResult) {
+    return firstResult;
   }
 
   // The rules run twice: here, so that a refusal does not consume the MFA code,
@@ -103,7 +86,7 @@ export const requestWithdrawal: CallHandler<'requestWithdrawal'> = async (
   return runTransaction(
     context,
     async scope =>
-      (await readRepeatedWithdrawal(scope, transferId, request)) ??
+      (await readFirstResult(scope, 'transfers', transferId, request)) ??
       createWithdrawal(scope, caller, transferId, request),
   );
 };
