@@ -1,11 +1,11 @@
 import type {
-  FileUploader,
+  FileUploadService,
   UploadRequest,
   UploadResult,
 } from '../../src/services/device/photoTypes';
 
 /** Sends a real PUT request, with a `data:` URI in place of a file. */
-export class FakeFileUploader implements FileUploader {
+export class FakeFileUploader implements FileUploadService {
   /** Each of the next uploads takes one of these instead of being sent. */
   readonly nextFailures: UploadResult[] = [];
 

@@ -44,6 +44,11 @@ export function formatKrwAmount(value: DecimalValue): string {
   return formatAssetAmount(value, KRW);
 }
 
+/** A gain or a loss in whole won: "+1,200 KRW". */
+export function formatSignedKrw(value: DecimalValue): string {
+  return `${formatSignedAmount(value, 0)} ${KRW}`;
+}
+
 /** Pads to the decimals of `tickSize`, so that 5.2 aligns with 5.52. */
 export function formatPrice(
   price: DecimalValue,

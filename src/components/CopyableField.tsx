@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../hooks/useServices';
 import { AppText } from './AppText';
 import { InsetPanel } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
-import { showToast } from './ToastHost';
 import { Touchable } from './Touchable';
+import { useCopyText } from './useCopyText';
 
 interface CopyableFieldProps {
   label: string;
@@ -21,19 +20,13 @@ export function CopyableField({
   displayValue = value,
 }: CopyableFieldProps) {
   const { t } = useTranslation();
-  const { clipboard, haptics } = useServices();
-
-  function copyValue() {
-    clipboard.setText(value);
-    haptics.playFeedback('success');
-    showToast({ title: t('common.copied', { label }) });
-  }
+  const copyText = useCopyText();
 
   return (
     <Touchable
       aria-label={t('common.copy', { label })}
       aria-valuetext={displayValue}
-      onPress={copyValue}
+      onPress={() => copyText(value, label)}
     >
       <InsetPanel>
         <Row gap={12}>

@@ -6,7 +6,7 @@ import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Column } from './Layout';
 import type { LabelledAction } from './Notice';
-import { TONES, type Tone } from './tones';
+import type { Tone } from './tones';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -36,8 +36,8 @@ export function EmptyState({
       <IconDisc
         name={icon}
         size={isCompact ? 64 : 88}
-        color={tone && TONES[tone].color}
-        background={TONES[tone ?? 'warning'].tint}
+        tone={tone}
+        background={tone ? undefined : 'warningTint'}
       />
       <Column gap={8} style={styles.text}>
         <AppText role="heading" size={18} weight={600} align="center">

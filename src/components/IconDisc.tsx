@@ -3,10 +3,13 @@ import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
+import { TONES, type Tone } from './tones';
 
 interface IconDiscProps {
   name: IconName;
   size?: number;
+  /** Gives the defaults of `color` and `background`. */
+  tone?: Tone;
   color?: ColorName;
   background?: ColorName;
   shape?: 'circle' | 'square';
@@ -15,8 +18,9 @@ interface IconDiscProps {
 export function IconDisc({
   name,
   size = 40,
-  color = 'text',
-  background = 'surface',
+  tone,
+  color = tone ? TONES[tone].color : 'text',
+  background = TONES[tone ?? 'neutral'].tint,
   shape = 'circle',
 }: IconDiscProps) {
   const { colors } = useTheme();

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../domain/auth/types';
 import { useCurrentUser } from '../hooks/useCurrentUser';
-import { useSession } from '../hooks/useSession';
+import { useIsSignedOut } from '../hooks/useSession';
 import { PAGE_MARGIN } from '../theme/tokens';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
@@ -22,7 +22,7 @@ interface RequireSignInProps {
 export function RequireSignIn({ icon, message, children }: RequireSignInProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSignedOut = useSession(session => session.status === 'signedOut');
+  const isSignedOut = useIsSignedOut();
   const user = useCurrentUser();
 
   if (isSignedOut) {

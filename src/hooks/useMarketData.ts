@@ -29,6 +29,11 @@ export function useTicker(marketId: string) {
   return useMarketData(state => state.tickers[marketId]);
 }
 
+/** Renders again only when the price changes, unlike `useTicker`. */
+export function useLastPrice(marketId: string) {
+  return useMarketData(state => state.tickers[marketId]?.last);
+}
+
 export function useMarket(marketId: string) {
   return useMarketData(state => state.markets[marketId]);
 }

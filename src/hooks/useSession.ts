@@ -15,6 +15,11 @@ export function useUserId(): string | undefined {
   );
 }
 
+/** False while the stored session is being restored. */
+export function useIsSignedOut(): boolean {
+  return useSession(session => session.status === 'signedOut');
+}
+
 export function useBiometricLock() {
   return useStore(useStores().session.biometricLock);
 }

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { LoadableContent } from '../../components/LoadableContent';
 import { ScrollScreen } from '../../components/Screen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useSession } from '../../hooks/useSession';
+import { useIsSignedOut } from '../../hooks/useSession';
 import { InboxButton } from '../notifications/InboxButton';
 import { AccountMenu } from './overview/AccountMenu';
 import { AccountNotices } from './overview/AccountNotices';
@@ -15,7 +15,7 @@ import { VisitorOverview } from './overview/VisitorOverview';
 export function AccountScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSignedOut = useSession(session => session.status === 'signedOut');
+  const isSignedOut = useIsSignedOut();
   const currentUser = useCurrentUser();
 
   return (

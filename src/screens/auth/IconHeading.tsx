@@ -2,7 +2,7 @@ import type { IconName } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { Column } from '../../components/Layout';
 import { PageHeading } from '../../components/PageHeading';
-import { TONES, type Tone } from '../../components/tones';
+import type { Tone } from '../../components/tones';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 
 interface IconHeadingProps {
@@ -19,12 +19,9 @@ export function IconHeading({
   ...text
 }: IconHeadingProps) {
   const isCompact = useIsCompactScreen();
-  const { color, tint } = TONES[tone];
   return (
     <Column align="center" gap={16}>
-      {!isCompact && (
-        <IconDisc name={icon} size={72} color={color} background={tint} />
-      )}
+      {!isCompact && <IconDisc name={icon} size={72} tone={tone} />}
       <PageHeading isCentered {...text} />
     </Column>
   );

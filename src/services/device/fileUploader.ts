@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../../domain/time/duration';
-import type { FileUploader, UploadResult } from './photoTypes';
+import type { FileUploadService, UploadResult } from './photoTypes';
 
 const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 
@@ -10,7 +10,7 @@ function toUploadResult(httpStatus: number): UploadResult {
 }
 
 /** Uses XMLHttpRequest because `fetch` reports no upload progress. */
-export const fileUploader: FileUploader = {
+export const fileUploader: FileUploadService = {
   uploadFile: ({ fileUri, url, headers, onProgress }) =>
     new Promise(resolve => {
       const request = new XMLHttpRequest();

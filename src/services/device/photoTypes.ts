@@ -76,7 +76,7 @@ export type UploadResult =
   | { status: 'uploaded' | 'networkError' | 'timedOut' }
   | { status: 'rejected'; httpStatus: number };
 
-export interface FileUploader {
+export interface FileUploadService {
   /** Sends the file as the body of a PUT request. */
   uploadFile(request: UploadRequest): Promise<UploadResult>;
 }

@@ -7,7 +7,7 @@ import type { KeychainService } from './keychainTypes';
 import type { LocalNotificationService } from './notificationTypes';
 import type {
   CameraService,
-  FileUploader,
+  FileUploadService,
   GalleryService,
   PhotoConverter,
 } from './photoTypes';
@@ -80,7 +80,7 @@ export interface DeviceServices {
   camera: CameraService;
   gallery: GalleryService;
   photoConverter: PhotoConverter;
-  fileUploader: FileUploader;
+  fileUploader: FileUploadService;
   keychain: KeychainService;
   localNotifications: LocalNotificationService;
   share: ShareService;

@@ -12,7 +12,7 @@ import { Column, Divider, Row } from '../../../components/Layout';
 import { LoadableList } from '../../../components/LoadableList';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { TONES, type Tone } from '../../../components/tones';
+import type { Tone } from '../../../components/tones';
 import { usePagedQuery } from '../../../hooks/usePagedData';
 import { useUserId } from '../../../hooks/useSession';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
@@ -30,11 +30,7 @@ function SignInEventRow({ event }: { event: SignInEvent }) {
   const { icon, tone } = RESULT_ICONS[event.result];
   return (
     <Row accessible gap={12} style={styles.row}>
-      <IconDisc
-        name={icon}
-        color={TONES[tone].color}
-        background={TONES[tone].tint}
-      />
+      <IconDisc name={icon} tone={tone} />
       <Column fill gap={2}>
         <AppText size={16} weight={600}>
           {t(`account.history.results.${event.result}`)}

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { Card, InsetPanel } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { showToast } from '../../../components/ToastHost';
+import { useCopyText } from '../../../components/useCopyText';
 import { useServices } from '../../../hooks/useServices';
 import { splitIntoGroups } from './splitIntoGroups';
 
@@ -13,18 +14,12 @@ export function RecoveryCodesCard({
   recoveryCodes: string[];
 }) {
   const { t } = useTranslation();
-  const { clipboard, share } = useServices();
+  const { share } = useServices();
+  const copyText = useCopyText();
   const formattedCodes = recoveryCodes.map(code =>
     splitIntoGroups(code).join('-'),
   );
   const text = formattedCodes.join('\n');
-
-  function copyCodes() {
-    clipboard.setText(text);
-    showToast({
-      title: t('common.copied', { label: t('auth.recoveryCodes.header') }),
-    });
-  }
 
   async function shareCodes() {
     if ((await share.shareText(text)) === 'failed') {
@@ -54,7 +49,7 @@ export function RecoveryCodesCard({
           variant="outline"
           icon="content-copy"
           label={t('auth.recoveryCodes.copy')}
-          onPress={copyCodes}
+          onPress={() => copyText(text, t('auth.recoveryCodes.header'))}
         />
         <Button
           compact

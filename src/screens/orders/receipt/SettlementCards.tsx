@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import {
   formatAssetAmount,
   formatKrwAmount,
-  formatSignedAmount,
+  formatSignedKrw,
 } from '../../../../domain/format/amounts';
 import {
   negateAmount,
   type DecimalString,
 } from '../../../../domain/money/decimal';
-import { KRW } from '../../../../domain/reference/types';
 import { getOrderReceipt } from '../../../../domain/trading/order/orderReceipt';
 import type { Order } from '../../../../domain/trading/types';
 import { AppText } from '../../../components/AppText';
@@ -16,9 +15,6 @@ import { Card } from '../../../components/Card';
 import { KeyValueRow } from '../../../components/KeyValueRow';
 import { Divider } from '../../../components/Layout';
 import { getChangeColor } from '../../../theme/theme';
-
-const formatSignedKrw = (amount: DecimalString) =>
-  `${formatSignedAmount(amount, 0)} ${KRW}`;
 
 /** Two sums that account for every won: the settlement and the reservation. */
 export function SettlementCards({ order }: { order: Order }) {

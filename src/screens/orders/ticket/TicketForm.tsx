@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountKeypad } from '../../../components/AmountKeypad';
 import { Button } from '../../../components/Button';
 import { ChoiceChip } from '../../../components/ChoiceChip';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { Keypad } from '../../../components/Keypad';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { SheetBody } from '../../../components/SheetPanel';
@@ -76,16 +76,12 @@ export function TicketForm({
       footer={
         <>
           {!isReviewing && (
-            <Keypad
+            <AmountKeypad
+              text={editor.activeText}
+              maxDecimals={editor.maxDecimals}
+              isTextSelected={editor.isTextSelected}
               disabled={isSubmitting}
-              onKeyPress={editor.enterKeys}
-              onDelete={editor.deleteDigit}
-              onClear={editor.clearText}
-              auxiliaryKey={
-                editor.acceptsDecimals
-                  ? undefined
-                  : { label: '000', onPress: () => editor.enterKeys('000') }
-              }
+              onChange={editor.enterText}
             />
           )}
           {isSummaryShown && <TicketSummary form={form} />}

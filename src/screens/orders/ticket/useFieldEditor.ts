@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  appendAmountKey,
-  parseAmountInput,
-} from '../../../../domain/money/amountInput';
+import { parseAmountInput } from '../../../../domain/money/amountInput';
 import { useServices } from '../../../hooks/useServices';
 import { translateErrorCode } from '../../../i18n/translateError';
 import {
@@ -46,12 +43,6 @@ export function useFieldEditor({
     setPasteError(undefined);
   }
 
-  function enterKeys(keys: string) {
-    enterText(
-      appendAmountKey(isTextSelected ? '' : activeText, keys, maxDecimals),
-    );
-  }
-
   async function pasteInto(field: TicketField) {
     const { amount, error } = parseAmountInput(
       await clipboard.getText(),
@@ -73,13 +64,12 @@ export function useFieldEditor({
 
   return {
     activeField,
+    activeText,
+    maxDecimals,
     isTextSelected,
     pasteError,
     focusField,
-    enterKeys,
+    enterText,
     pasteInto,
-    acceptsDecimals: maxDecimals > 0,
-    deleteDigit: () => enterText(activeText.slice(0, -1)),
-    clearText: () => enterText(''),
   };
 }

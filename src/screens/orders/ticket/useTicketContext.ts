@@ -2,9 +2,13 @@ import { DEFAULT_FEE_PLAN_ID } from '../../../../domain/reference/initialFeePlan
 import type { TicketContext } from '../../../../domain/trading/ticket/previewOrder';
 import { useBalances } from '../../../hooks/useBalances';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import type { Loadable } from '../../../hooks/loadable';
+import { combineLoadables, type Loadable } from '../../../hooks/loadable';
 import { useLiveDocument } from '../../../hooks/useLiveData';
-import { useMarket, useMarketData } from '../../../hooks/useMarketData';
+import {
+  useLastPrice,
+  useMarket,
+  useMarketData,
+} from '../../../hooks/useMarketData';
 import { useUserId } from '../../../hooks/useSession';
 import { useMarketOrders } from '../useMarketOrders';
 import type { TicketRequest } from './ticketRequest';
@@ -20,7 +24,7 @@ export function useTicketContext({
   const openOrders = useMarketOrders(marketId);
   const book = useLiveDocument('orderbook', marketId);
   const market = useMarket(marketId);
-  const lastPrice = useMarketData(state => state.tickers[marketId]?.last);
+  const lastPrice = useLastPrice(marketId);
   const feePlan = useMarketData(
     state => state.feePlans[user.data?.feePlanId ?? DEFAULT_FEE_PLAN_ID],
   );
@@ -29,8 +33,9 @@ export function useTicketContext({
     userId === undefined ? [book] : [book, user, balances, openOrders];
   const isLoaded =
     market && feePlan && sources.every(source => source.data !== undefined);
-  return {
-    data: isLoaded
+  return combineLoadables(
+    sources,
+    isLoaded
       ? {
           market,
           feePlan,
@@ -43,7 +48,5 @@ export function useTicketContext({
             replacedOrder,
         }
       : undefined,
-    error: sources.find(source => source.error)?.error,
-    reload: () => sources.forEach(source => source.reload()),
-  };
+  );
 }
