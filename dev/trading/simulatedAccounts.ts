@@ -28,6 +28,8 @@ export async function createMissingSimulatedAccounts(
   );
   for (const id of SIMULATED_USER_IDS) {
     if (!(await readDocument(dependencies, 'users', id))) {
+      // Test databases share one Auth emulator, which may hold this id already.
+      await dependencies.auth.deleteUsers([id]);
       await createAccount(dependencies, {
         id,
         email: `${id.toLowerCase()}@example.com`,
