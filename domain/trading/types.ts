@@ -140,7 +140,7 @@ export interface OrderBook {
   ts: EpochMs;
 }
 
-/** Every level of the book has a document, so that the top can be refilled. */
+/** Stored for each level past the published ones, to refill them. */
 export interface PriceLevel extends BookLevel {
   id: string;
   marketId: string;

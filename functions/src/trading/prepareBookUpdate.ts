@@ -51,19 +51,42 @@ async function readDeeperLevels(
   return [...new Map(storedLevels.map(level => [level.id, level])).values()];
 }
 
-/** Returns at least the side's best and changed levels, after the changes. */
+function writeDeeperLevels(
+  scope: TransactionScope,
+  before: PriceLevel[],
+  after: PriceLevel[],
+): void {
+  for (const level of before) {
+    if (!after.some(({ id }) => id === level.id)) {
+      deleteDocument(scope, 'priceLevels', level.id);
+    }
+  }
+  for (const level of after) {
+    if (!before.some(({ id, qty }) => id === level.id && qty === level.qty)) {
+      setDocument(scope, 'priceLevels', level);
+    }
+  }
+}
+
+/** A level is stored once: in the published book, or else in `priceLevels`. */
 async function applyLevelChanges(
   scope: TransactionScope,
   { market, book }: StoredMarketSnapshot,
   side: Side,
   levelChanges: PriceLevel[],
-): Promise<PriceLevel[]> {
+) {
   const changes = levelChanges.filter(level => level.side === side);
   const publishedLevels = (book?.[QUEUES_BY_SIDE[side].book] ?? []).map(level =>
     createPriceLevel({ marketId: market.id, side }, level),
   );
-  const deeperLevels = await readDeeperLevels(scope, publishedLevels, changes);
-  return sumLevels([...publishedLevels, ...deeperLevels, ...changes]);
+  const deeperBefore = await readDeeperLevels(scope, publishedLevels, changes);
+  const levels = sumLevels([...publishedLevels, ...deeperBefore, ...changes]);
+  const topLevels = selectTopLevels(levels);
+  const deeperAfter = levels.filter(
+    ({ price, qty }) =>
+      qty !== '0' && !topLevels.some(top => top.price === price),
+  );
+  return { topLevels, deeperBefore, deeperAfter };
 }
 
 /** Reads what the new order book needs, and returns the function that writes it. */
@@ -73,27 +96,18 @@ export async function prepareBookUpdate(
   orderChanges: readonly OrderChange[],
 ): Promise<() => void> {
   const changes = calculateLevelChanges(orderChanges);
-  const changedIds = new Set(changes.map(level => level.id));
   const [bids, asks] = await Promise.all([
     applyLevelChanges(scope, snapshot, 'buy', changes),
     applyLevelChanges(scope, snapshot, 'sell', changes),
   ]);
-  const changedLevels = [...bids, ...asks].filter(({ id }) =>
-    changedIds.has(id),
-  );
 
   return () => {
-    for (const level of changedLevels) {
-      if (level.qty === '0') {
-        deleteDocument(scope, 'priceLevels', level.id);
-      } else {
-        setDocument(scope, 'priceLevels', level);
-      }
-    }
+    writeDeeperLevels(scope, bids.deeperBefore, bids.deeperAfter);
+    writeDeeperLevels(scope, asks.deeperBefore, asks.deeperAfter);
     const book = {
       id: snapshot.market.id,
-      bids: selectTopLevels(bids),
-      asks: selectTopLevels(asks),
+      bids: bids.topLevels,
+      asks: asks.topLevels,
       ts: scope.now,
     };
     // Every listener is billed one read for a write, visible or not.

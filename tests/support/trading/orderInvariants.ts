@@ -71,20 +71,28 @@ export function checkOpenOrderCounts({ traderStates, orders }: TradingRecords) {
   );
 }
 
-export function checkPriceLevels({ priceLevels, orders }: StoredRecords) {
+function listAllLevels({ orderbook, priceLevels }: StoredRecords) {
+  const publishedLevels = orderbook.flatMap(({ id: marketId, bids, asks }) => [
+    ...bids.map(level => ({ ...level, marketId, side: 'buy' as const })),
+    ...asks.map(level => ({ ...level, marketId, side: 'sell' as const })),
+  ]);
+  return [...publishedLevels, ...priceLevels];
+}
+
+export function checkPriceLevels(records: StoredRecords) {
   return compareSums(
     'A price level differs from its resting orders',
-    priceLevels.map(level => [getLevelKey(level), level.qty]),
-    listRestingOrders(orders).map(order => [
+    listAllLevels(records).map(level => [getLevelKey(level), level.qty]),
+    listRestingOrders(records.orders).map(order => [
       getLevelKey(order),
       Decimal.sub(order.qty, order.filledQty),
     ]),
   );
 }
 
-export function checkPublishedBooks({ orderbook, priceLevels }: StoredRecords) {
+export function checkPublishedBooks(records: StoredRecords) {
   const listBestLevels = (marketId: string, side: Side) =>
-    priceLevels
+    listAllLevels(records)
       .filter(level => level.marketId === marketId && level.side === side)
       .sort(
         (a, b) =>
@@ -92,7 +100,7 @@ export function checkPublishedBooks({ orderbook, priceLevels }: StoredRecords) {
       )
       .slice(0, BOOK_LEVEL_COUNT)
       .map(({ price, qty }) => `${qty}@${price}`);
-  return orderbook
+  return records.orderbook
     .filter(({ id, bids, asks }) => {
       const published = [...bids, ...asks].map(
         ({ price, qty }) => `${qty}@${price}`,
