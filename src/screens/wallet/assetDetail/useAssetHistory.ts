@@ -2,7 +2,7 @@ import { getBalanceTotal } from '../../../../domain/ledger/accounts';
 import type { Holding } from '../../../../domain/portfolio/valuation';
 import { useCallFunction } from '../../../hooks/useCallFunction';
 import { usePagedData } from '../../../hooks/usePagedData';
-import { useReloadOnChange } from '../hooks/useReloadOnChange';
+import { useReloadOnChange } from '../../../hooks/useReloadOnChange';
 
 /** Reloads whenever the total of `holding`, the live balance, changes. */
 export function useAssetHistory(symbol: string, holding: Holding | undefined) {
@@ -20,6 +20,6 @@ export function useAssetHistory(symbol: string, holding: Holding | undefined) {
       };
     },
   );
-  useReloadOnChange(holding && getBalanceTotal(holding), history.reload);
+  useReloadOnChange(history, holding && getBalanceTotal(holding));
   return history;
 }

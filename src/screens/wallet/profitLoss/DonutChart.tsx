@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 const SIZE = 104;
 const STROKE_WIDTH = 18;
@@ -24,29 +24,27 @@ export function DonutChart({
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE}>
-        <G transform={`rotate(-90 ${CENTER} ${CENTER})`}>
-          {segments.map(({ color, share }, index) => {
-            const precedingShare = segments
-              .slice(0, index)
-              .reduce((sum, segment) => sum + segment.share, 0);
-            return (
-              <Circle
-                key={color}
-                cx={CENTER}
-                cy={CENTER}
-                r={RADIUS}
-                fill="none"
-                stroke={color}
-                strokeWidth={STROKE_WIDTH}
-                strokeDasharray={[
-                  Math.max(share * CIRCUMFERENCE - gap, 0),
-                  CIRCUMFERENCE,
-                ]}
-                strokeDashoffset={-precedingShare * CIRCUMFERENCE}
-              />
-            );
-          })}
-        </G>
+        {segments.map(({ color, share }, index) => {
+          const precedingShare = segments
+            .slice(0, index)
+            .reduce((sum, segment) => sum + segment.share, 0);
+          return (
+            <Circle
+              key={color}
+              cx={CENTER}
+              cy={CENTER}
+              r={RADIUS}
+              fill="none"
+              stroke={color}
+              strokeWidth={STROKE_WIDTH}
+              strokeDasharray={[
+                Math.max(share * CIRCUMFERENCE - gap, 0),
+                CIRCUMFERENCE,
+              ]}
+              transform={`rotate(${precedingShare * 360 - 90} ${CENTER} ${CENTER})`}
+            />
+          );
+        })}
       </Svg>
     </View>
   );

@@ -17,7 +17,7 @@ import { useUserQuery } from '../../../hooks/useLiveData';
 import { usePagedQuery } from '../../../hooks/usePagedData';
 import { PAGE_MARGIN } from '../../../theme/tokens';
 import { SignedInScreen } from '../components/SignedInScreen';
-import { useReloadOnChange } from '../hooks/useReloadOnChange';
+import { useReloadOnChange } from '../../../hooks/useReloadOnChange';
 import { TransferCard } from './TransferCard';
 
 const FILTERS = ['all', 'deposit', 'withdrawal'] as const;
@@ -31,7 +31,7 @@ function TransferList({ userId }: { userId: string }) {
       direction: filter === 'all' ? undefined : filter,
     }),
   );
-  useReloadOnChange(useUserQuery(queryPendingTransfers).data, transfers.reload);
+  useReloadOnChange(transfers, useUserQuery(queryPendingTransfers).data);
   return (
     <>
       <View style={styles.filter}>

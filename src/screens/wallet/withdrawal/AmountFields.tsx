@@ -26,10 +26,14 @@ const INCOMPLETE_INPUT_CODES = ['amount_required', 'withdrawal_below_minimum'];
 interface AmountFieldsProps {
   asset: Asset;
   maxAmount: DecimalString;
-  onFocus: () => void;
+  onOpenKeypad: () => void;
 }
 
-export function AmountFields({ asset, maxAmount, onFocus }: AmountFieldsProps) {
+export function AmountFields({
+  asset,
+  maxAmount,
+  onOpenKeypad,
+}: AmountFieldsProps) {
   const { symbol, decimals, minWithdraw } = asset;
   const { t } = useTranslation();
   const { field, fieldState, formState } = useController<
@@ -64,7 +68,9 @@ export function AmountFields({ asset, maxAmount, onFocus }: AmountFieldsProps) {
         placeholder={t('transfers.withdrawal.minimum', { minWithdraw })}
         value={field.value}
         onChangeText={field.onChange}
-        onFocus={onFocus}
+        onFocus={onOpenKeypad}
+        // The field keeps focus when the keypad closes, so a tap must reopen it.
+        onPressIn={onOpenKeypad}
         showSoftInputOnFocus={false}
         caretHidden
         autoComplete="off"

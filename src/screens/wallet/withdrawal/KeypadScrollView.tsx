@@ -1,6 +1,8 @@
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/Layout';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { PAGE_MARGIN } from '../../../theme/tokens';
 
 interface KeypadScrollViewProps {
@@ -21,6 +23,16 @@ export function KeypadScrollView({
 }: KeypadScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const keypadFieldsOffset = useRef(0);
+  const isFocused = useIsFocused();
+
+  useAndroidBack(isKeypadOpen && isFocused ? onCloseKeypad : undefined);
+
+  // Android leaves the system keyboard open when focus moves to the amount.
+  useEffect(() => {
+    if (isKeypadOpen && Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, [isKeypadOpen]);
 
   function revealKeypadFields() {
     if (isKeypadOpen) {

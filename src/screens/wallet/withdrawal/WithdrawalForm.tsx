@@ -85,7 +85,7 @@ export function WithdrawalForm({
             <AmountFields
               asset={asset}
               maxAmount={maxAmount}
-              onFocus={() => setIsKeypadOpen(true)}
+              onOpenKeypad={() => setIsKeypadOpen(true)}
             />
           }
         >
