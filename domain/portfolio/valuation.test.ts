@@ -82,6 +82,14 @@ describe('valuePortfolio', () => {
     });
   });
 
+  it('takes the percentage from unrounded amounts', () => {
+    const holding = createHolding('BTC', '0.00000001', '80000000');
+
+    expect(valuePortfolio([holding], lastPrices).unrealised.pnlPct).toBe(
+      '18.9',
+    );
+  });
+
   it('names the held coins that have no price', () => {
     const unpricedHoldings = [
       createHolding('ZIL', '5'),

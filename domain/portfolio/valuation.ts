@@ -67,6 +67,26 @@ export function calculatePercentage(
     : Decimal.div(part, whole).times(100).toDecimalPlaces(2).toFixed();
 }
 
+/** Unrounded amounts keep the percentage exact for a holding of a few won. */
+function calculatePnlPct(
+  holdings: readonly Holding[],
+  lastPrices: LastPrices,
+): DecimalString {
+  const amounts = holdings.flatMap(holding => {
+    const qty = getBalanceTotal(holding);
+    const lastPrice = lastPrices[holding.symbol];
+    return lastPrice && holding.avgCostKrw
+      ? {
+          value: Decimal.mul(qty, lastPrice),
+          cost: Decimal.mul(qty, holding.avgCostKrw),
+        }
+      : [];
+  });
+  const value = sumAmounts(amounts.map(amount => amount.value));
+  const cost = sumAmounts(amounts.map(amount => amount.cost));
+  return calculatePercentage(subtractAmounts(value, cost), cost);
+}
+
 export function valueHolding(
   holding: Holding,
   lastPrice: DecimalString | undefined,
@@ -85,11 +105,7 @@ export function valueHolding(
   }
   const costKrw = calculateValueKrw(qty, avgCostKrw);
   const pnlKrw = subtractAmounts(valueKrw, costKrw);
-  // Unit prices keep the percentage exact for a holding worth a few won.
-  const pnlPct = calculatePercentage(
-    subtractAmounts(lastPrice, avgCostKrw),
-    avgCostKrw,
-  );
+  const pnlPct = calculatePnlPct([holding], { [holding.symbol]: lastPrice });
   return { qty, valueKrw, unrealised: { costKrw, pnlKrw, pnlPct } };
 }
 
@@ -112,7 +128,7 @@ export function valuePortfolio(
     unrealised: {
       costKrw,
       pnlKrw,
-      pnlPct: calculatePercentage(pnlKrw, costKrw),
+      pnlPct: calculatePnlPct(holdings, lastPrices),
     },
     unpricedSymbols: valuations
       .filter(({ valueKrw }) => valueKrw === undefined)
