@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useUserId } from '../hooks/useSession';
+import { useReloadOnReconnect } from './useReloadOnReconnect';
 
 function createQueryClient() {
   // The hooks report `offline` themselves, and the user decides on retries.
@@ -14,6 +15,7 @@ function createQueryClient() {
 
 function QueryCacheProvider({ children }: { children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
+  useReloadOnReconnect(queryClient);
   return (
     <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
   );

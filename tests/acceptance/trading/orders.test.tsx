@@ -102,6 +102,21 @@ it("marks the user's own level in the order book", async () => {
   ).toBeOnTheScreen();
 });
 
+it('loads the history by itself when the connection returns', async () => {
+  await sendCommand(user, createCancelCommand(await placeOrder(user)));
+  const { device, network } = await launchApp({ user });
+  await pressControl('Orders', 'tab');
+  network.setMode('cut');
+  device.connectivity.setOnline(false);
+  await pressControl('History', 'tab');
+  await screen.findByText('No connection');
+
+  network.setMode('connected');
+  device.connectivity.setOnline(true);
+
+  expect(await screen.findByText('Buy BTC')).toBeOnTheScreen();
+});
+
 describe('history', () => {
   beforeEach(async () => {
     const btcOrder = await placeOrder(user);
