@@ -4,6 +4,7 @@ import {
   getPushChannel,
   isPushEnabled,
 } from '../../../domain/notifications/pushChannel';
+import { showToast } from '../../components/ToastHost';
 import { useCallMutation } from '../../hooks/useCallMutation';
 import { useServices } from '../../hooks/useServices';
 import { useSession, useUserId } from '../../hooks/useSession';
@@ -21,6 +22,24 @@ function SignedInPushConnector({ userId }: { userId: string }) {
   const markRead = useCallMutation('markInboxItemRead');
   useDeviceTokenSync(userId);
 
+  function openMessage({ id, event }: PushMessage) {
+    markRead.mutate({ notificationId: id });
+    openEventScreen(event);
+  }
+
+  /** Until the user answers the permission prompt, the system shows nothing. */
+  async function showFallbackToast(message: PushMessage) {
+    if ((await localNotifications.getPermission()) === 'undetermined') {
+      const { title, body } = describeEvent(t, message.event);
+      showToast({
+        title,
+        message: body,
+        tone: 'info',
+        onPress: () => openMessage(message),
+      });
+    }
+  }
+
   const displayMessage = useEffectEvent(({ id, event }: PushMessage) => {
     if (!isPushEnabled(event, preferences)) {
       return;
@@ -35,19 +54,18 @@ function SignedInPushConnector({ userId }: { userId: string }) {
       },
       data: { message: JSON.stringify({ id, event }) },
     });
+    void showFallbackToast({ id, event });
   });
 
-  const openMessage = useEffectEvent((data: NotificationData) => {
+  const handleTap = useEffectEvent((data: NotificationData) => {
     if (data.message) {
-      const { id, event }: PushMessage = JSON.parse(data.message);
-      markRead.mutate({ notificationId: id });
-      openEventScreen(event);
+      openMessage(JSON.parse(data.message));
     }
   });
 
   useEffect(() => {
     const stopMessages = push.onMessage(message => displayMessage(message));
-    const stopTaps = localNotifications.watchTaps(data => openMessage(data));
+    const stopTaps = localNotifications.watchTaps(data => handleTap(data));
     return () => {
       stopMessages();
       stopTaps();

@@ -57,6 +57,14 @@ describe('with the fake push service', () => {
     ]);
   });
 
+  it('shows a toast until the user answers the permission prompt', async () => {
+    app.device.localNotifications.permission = 'undetermined';
+
+    app.services.push.emitSample('fill');
+
+    expect(await screen.findByText('BTC buy filled')).toBeOnTheScreen();
+  });
+
   it('does not display a kind that is switched off', async () => {
     await switchOffFills();
 
