@@ -1,4 +1,5 @@
-import { createHash } from 'node:crypto';
+import { sha512 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base58, bech32 } from '@scure/base';
 import { encodeBase58Check } from '../../domain/addresses/base58Check';
 import { encodeEthereumAddress } from '../../domain/addresses/networks/ethereum';
@@ -18,7 +19,7 @@ export function generateAddress(
   network: Network,
   seed: string | number,
 ): string {
-  const bytes = createHash('sha512').update(`${network}:${seed}`).digest();
+  const bytes = sha512(utf8ToBytes(`${network}:${seed}`));
   const hash = bytes.subarray(0, 20);
   const key = bytes.subarray(0, 32);
   switch (network) {

@@ -1,14 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { PanelSection } from './PanelSection';
+import { getPreviewServices } from './previewServices';
 
 const POLL_INTERVAL_MS = 500;
 const SAMPLE_NAMES = ['fill', 'transfer', 'league'] as const;
-
-/** Undefined until the preview has loaded. */
-function getPreviewServices() {
-  return document.querySelector('iframe')?.contentWindow?.previewControls
-    ?.services;
-}
 
 /** Emits sample messages, and shows what a phone would have displayed. */
 export function PushSection() {
@@ -22,7 +17,7 @@ export function PushSection() {
   return (
     <PanelSection title="Push">
       <div className="row">
-        <p className="muted">Sign in and turn notifications on first.</p>
+        <p className="muted">Shown here once turned on in the app.</p>
         <div className="row">
           {SAMPLE_NAMES.map(name => (
             <button

@@ -2,24 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { SECOND_MS } from '../../domain/time/duration';
 import { TEST_PASSWORD, type PanelLogin } from '../accounts/testLogins';
 import { getRemainingStepMs } from '../accounts/totpStep';
+import { CopyButton } from './CopyButton';
 import { PanelSection } from './PanelSection';
 import { requestControl } from './requestControl';
-
-/** Fills this computer's clipboard and the preview's fake one. */
-function copyText(text: string) {
-  document
-    .querySelector('iframe')
-    ?.contentWindow?.previewControls.services.clipboard.setText(text);
-  void navigator.clipboard.writeText(text);
-}
-
-function CopyButton({ text, label }: { text: string; label: string }) {
-  return (
-    <button aria-label={label} title="Copy" onClick={() => copyText(text)}>
-      {text}
-    </button>
-  );
-}
 
 function LoginRow({ login }: { login: PanelLogin }) {
   const { email, code, replacementCode } = login;
@@ -70,8 +55,8 @@ export function TestLoginSection() {
         <LoginRow key={login.email} login={login} />
       ))}
       <p className="muted">
-        Click a code, then press Paste in the app. Each code works once; new
-        codes in {remainingSeconds} s.
+        Click a code, then Paste in the app. Each works once. Next in{' '}
+        {remainingSeconds} s.
       </p>
       {error && <p className="error">{error.message}</p>}
     </PanelSection>

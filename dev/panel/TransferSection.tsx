@@ -5,7 +5,9 @@ import { INITIAL_ASSETS } from '../../domain/reference/initialAssets';
 import { KRW } from '../../domain/reference/types';
 import type { DepositOutcome } from '../../domain/transfers/transferEvent';
 import { TEST_LOGINS } from '../accounts/testLogins';
+import { generateAddress } from '../addresses/generateAddress';
 import type { SimulatedDeposit } from '../transfers/simulatedDeposit';
+import { CopyButton } from './CopyButton';
 import { PanelSection } from './PanelSection';
 import { requestControl } from './requestControl';
 import './TransferSection.css';
@@ -29,6 +31,22 @@ function DepositResult({ reply }: { reply: DepositReply }) {
     <p className="muted" role="status">
       {OUTCOME_TEXTS[reply.state]}
     </p>
+  );
+}
+
+function ExternalAddress({ symbol }: { symbol: string }) {
+  const coinSymbol = symbol === KRW ? 'BTC' : symbol;
+  const coin = INITIAL_ASSETS.find(asset => asset.symbol === coinSymbol);
+  return (
+    coin && (
+      <div className="row">
+        <p className="muted">An address to withdraw {coinSymbol} to</p>
+        <CopyButton
+          text={generateAddress(coin.network, 'external')}
+          label={`Copy an external ${coinSymbol} address`}
+        />
+      </div>
+    )
   );
 }
 
@@ -118,6 +136,7 @@ export function TransferSection() {
       </form>
       {deposit.data && <DepositResult reply={deposit.data} />}
       {deposit.error && <DepositResult reply={{ errorCode: 'no_response' }} />}
+      <ExternalAddress symbol={watch('symbol')} />
       <CustodianSwitch />
     </PanelSection>
   );

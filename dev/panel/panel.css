@@ -59,6 +59,15 @@ button {
   background: #f2f2f7;
   cursor: pointer;
 }
+button:active {
+  opacity: 0.6;
+}
+button.copy {
+  max-width: 180px;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  cursor: copy;
+}
 button:disabled {
   opacity: 0.5;
   cursor: default;
@@ -75,7 +84,7 @@ button.primary {
   height: clamp(568px, 100vh - 48px, 780px);
   border: 8px solid #0b0e11;
   border-radius: 32px;
-  background: #fff;
+  background: #0b0e11;
 }
 .panel {
   display: grid;
