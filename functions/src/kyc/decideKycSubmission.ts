@@ -9,6 +9,8 @@ import {
   setDocument,
   type TransactionScope,
 } from '../core/transaction';
+import { enqueueMail } from '../mail/enqueueMail';
+import { readMailLanguage } from '../mail/readMailLanguage';
 import { addNotification } from '../notifications/addNotification';
 import { recordStaffAction } from '../staff/auditLog';
 import { assertDecidable } from './assertDecidable';
@@ -16,6 +18,7 @@ import {
   assertBankAccountAvailable,
   claimBankAccount,
 } from './bankAccountClaims';
+import { IDENTITY_RESULT_MAIL_TEXT } from './identityResultMailText';
 
 const AUDIT_SUMMARIES = {
   approved: 'Approved an identity submission',
@@ -50,6 +53,7 @@ export const decideKycSubmission: CallHandler<'decideKycSubmission'> = (
     );
     assertDecidable(context.caller, submission);
     const user = await requireDocument(scope, 'users', submission.userId);
+    const language = await readMailLanguage(scope, user.id);
 
     if (decision.state === 'approved') {
       await verifyUser(scope, user, submission);
@@ -71,6 +75,10 @@ export const decideKycSubmission: CallHandler<'decideKycSubmission'> = (
       type: 'identity_result',
       submissionId,
       state: decision.state,
+    });
+    enqueueMail(scope, {
+      ...IDENTITY_RESULT_MAIL_TEXT[decision.state][language],
+      to: user.email,
     });
     recordStaffAction(scope, context.caller, {
       category: 'identity',

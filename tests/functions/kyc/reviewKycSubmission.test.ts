@@ -105,6 +105,16 @@ describe('a decision', () => {
     ]);
   });
 
+  it('is e-mailed to the user', async () => {
+    const user = await exchange.readDocument('users', userId);
+
+    await decideSubmission(APPROVAL);
+
+    expect(await exchange.readDocuments('mailOutbox')).toMatchObject([
+      { to: user?.email, subject: '[나루] 본인 인증이 완료되었습니다' },
+    ]);
+  });
+
   it('is logged with its reason', async () => {
     await decideSubmission({ ...REJECTION, rejectNote: 'A company account.' });
 
