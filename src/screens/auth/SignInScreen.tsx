@@ -41,8 +41,14 @@ function BrandHeading() {
 export function SignInScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { form, request, submitForm, codePrompt, closeCodePrompt } =
-    useSignIn();
+  const {
+    form,
+    request,
+    submitForm,
+    openPasswordReset,
+    codePrompt,
+    closeCodePrompt,
+  } = useSignIn();
 
   return (
     <FormProvider {...form}>
@@ -92,11 +98,7 @@ export function SignInScreen() {
           <Row justify="flex-end">
             <TextButton
               label={t('auth.signIn.forgotPassword')}
-              onPress={() =>
-                navigation.navigate('PasswordReset', {
-                  email: form.getValues('email'),
-                })
-              }
+              onPress={openPasswordReset}
             />
           </Row>
         </Column>

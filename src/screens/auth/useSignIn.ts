@@ -35,10 +35,17 @@ export function useSignIn() {
     },
   );
 
+  function openPasswordReset() {
+    request.reset();
+    form.resetField('password');
+    navigation.navigate('PasswordReset', { email: form.getValues('email') });
+  }
+
   return {
     form,
     request,
     submitForm: form.handleSubmit(values => request.mutate(values)),
+    openPasswordReset,
     codePrompt,
     closeCodePrompt: () => setCodePrompt(undefined),
   };

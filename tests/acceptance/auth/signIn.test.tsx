@@ -106,6 +106,18 @@ it('signs in with a recovery code and a new authenticator', async () => {
   expect(await screen.findByText('2-step on')).toBeOnTheScreen();
 });
 
+it('clears the failed attempt when the user goes to reset the password', async () => {
+  await submitPassword({ ...user, password: 'wrong-password' });
+  await screen.findByText('The e-mail or password is wrong.');
+
+  await pressControl('Forgot password?');
+  await pressControl('Send reset link');
+  await pressControl('Back to sign in');
+
+  expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
+  expect(screen.queryByText('The e-mail or password is wrong.')).toBeNull();
+});
+
 it('sends a reset link to the address that was typed', async () => {
   await typeText('E-mail', user.email);
 
