@@ -81,6 +81,16 @@ it('leaves refunded withdrawals out of the rolling total', () => {
   expect(total).toBe('4321');
 });
 
-it('never gives a negative review allowance', () => {
-  expect(calculateReviewAllowance('12000000')).toBe('0');
+describe('calculateReviewAllowance', () => {
+  it('is never negative', () => {
+    const input = { ...SMALL_KNOWN_WITHDRAWAL, rollingTotalKrw: '12000000' };
+
+    expect(calculateReviewAllowance(input)).toBe('0');
+  });
+
+  it('is zero for a coin within 72 hours of the first won deposit', () => {
+    const input = { ...SMALL_KNOWN_WITHDRAWAL, firstKrwDepositAt: 1 };
+
+    expect(calculateReviewAllowance(input)).toBe('0');
+  });
 });

@@ -19,6 +19,17 @@ export interface ReviewInput {
   now: EpochMs;
 }
 
+/** What is known before the user enters an amount or an address. */
+type AllowanceInput = Omit<ReviewInput, 'valueKrw' | 'isNewAddress'>;
+
+function isInFirstDepositWindow(input: AllowanceInput): boolean {
+  return (
+    input.symbol !== KRW &&
+    input.firstKrwDepositAt !== undefined &&
+    input.now < input.firstKrwDepositAt + FIRST_DEPOSIT_WINDOW_MS
+  );
+}
+
 export function findReviewReasons(input: ReviewInput): ReviewReason[] {
   const valueKrw = new Decimal(input.valueKrw ?? 0);
   const reasons: ReviewReason[] = [];
@@ -30,11 +41,7 @@ export function findReviewReasons(input: ReviewInput): ReviewReason[] {
   if (input.isNewAddress) {
     reasons.push('new_address');
   }
-  if (
-    input.symbol !== KRW &&
-    input.firstKrwDepositAt !== undefined &&
-    input.now < input.firstKrwDepositAt + FIRST_DEPOSIT_WINDOW_MS
-  ) {
+  if (isInFirstDepositWindow(input)) {
     reasons.push('recent_first_deposit');
   }
   if (input.valueKrw === undefined) {
@@ -43,12 +50,13 @@ export function findReviewReasons(input: ReviewInput): ReviewReason[] {
   return reasons;
 }
 
-export function calculateReviewAllowance(
-  rollingTotalKrw: DecimalString,
-): DecimalString {
+export function calculateReviewAllowance(input: AllowanceInput): DecimalString {
+  if (isInFirstDepositWindow(input)) {
+    return '0';
+  }
   return Decimal.max(
     0,
-    Decimal.sub(REVIEW_THRESHOLD_KRW, rollingTotalKrw),
+    Decimal.sub(REVIEW_THRESHOLD_KRW, input.rollingTotalKrw),
   ).toFixed();
 }
 

@@ -12,7 +12,12 @@ export const getWithdrawalStatus: CallHandler<'getWithdrawalStatus'> = async (
   const { actionMfaLockedUntil = 0 } = user;
   return {
     maxAmount: calculateMaxWithdrawal(limits.asset, limits.available),
-    reviewAllowanceKrw: calculateReviewAllowance(limits.rollingTotalKrw),
+    reviewAllowanceKrw: calculateReviewAllowance({
+      symbol,
+      rollingTotalKrw: limits.rollingTotalKrw,
+      firstKrwDepositAt: user.firstKrwDepositAt,
+      now: limits.now,
+    }),
     isPaused: limits.isPaused,
     hold: limits.hold,
     mfaLockedUntil:
