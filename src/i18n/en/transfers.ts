@@ -103,7 +103,7 @@ export const transfers = {
     amount: 'Amount',
     minimum: 'Minimum {{minWithdraw, amount}}',
     max: 'Max',
-    received: 'They receive',
+    received: 'Amount received',
     exceedsBalance: 'With the fee, that’s more than your available balance.',
     balanceTooLow:
       'You need {{requiredAmount, amount}} {{symbol}} available: the minimum plus the fee.',
