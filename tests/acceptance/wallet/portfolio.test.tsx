@@ -29,6 +29,14 @@ it('check 5: shows the unrealised P/L of 0.1 ETH as +40,000 KRW (+10.00%)', asyn
   expect(await screen.findByText('+40,000 KRW (+10.00%)')).toBeVisible();
 });
 
+it('draws no value chart before a value has been recorded', async () => {
+  await openFundedWallet();
+
+  await screen.findByText('0');
+
+  expect(screen.queryByLabelText('Chart of your total value')).toBeNull();
+});
+
 it('updates the total and renders only the row whose price changed', async () => {
   await openFundedWallet();
   await screen.findByText('440,000 KRW');

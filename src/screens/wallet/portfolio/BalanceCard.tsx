@@ -30,6 +30,8 @@ export function BalanceCard({ holdings }: { holdings: readonly Holding[] }) {
     useLastPrices(holdings),
   );
   const { data: points } = useValuePoints('month', totalValueKrw);
+  // The last point is the live value.
+  const isHistoryEmpty = points?.length === 1;
   const { data: realised } = useRealisedPnl('all');
   const pnlSize = unrealised.pnlKrw.length > MAX_REGULAR_PNL_LENGTH ? 13 : 16;
   return (
@@ -47,8 +49,10 @@ export function BalanceCard({ holdings }: { holdings: readonly Holding[] }) {
       </Column>
       {holdings.length > 0 && (
         <>
-          <View style={styles.chart}>
-            {points && <ValueChart points={points} height={CHART_HEIGHT} />}
+          <View style={[styles.chart, isHistoryEmpty && styles.emptyChart]}>
+            {points && !isHistoryEmpty && (
+              <ValueChart points={points} height={CHART_HEIGHT} />
+            )}
           </View>
           <SplitRow>
             <Column style={styles.unrealised}>
@@ -86,5 +90,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -PAGE_MARGIN,
     marginVertical: 4,
   },
+  emptyChart: { height: 8 },
   unrealised: { flexShrink: 1 },
 });
