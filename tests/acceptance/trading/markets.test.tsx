@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setTimeout as delay } from 'node:timers/promises';
+import { Dimensions } from 'react-native';
 import { waitUntil } from '../../../dev/environment/waitUntil';
 import { launchApp } from '../../support/launchApp';
 import { pressControl, typeText } from '../../support/phoneActions';
@@ -89,4 +90,25 @@ it("adds a favourite to those of the account's other devices", async () => {
     return match;
   });
   expect(preferences.favouriteMarketIds).toEqual(['eth_krw', 'btc_krw']);
+});
+
+describe('the last price on a 390-point screen', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  afterEach(() => Dimensions.set({ window: defaultWindow }));
+
+  it.each([
+    [32, 1],
+    [24, 1.3],
+  ])('has font size %d at font scale %d', async (fontSize, fontScale) => {
+    Dimensions.set({
+      window: { width: 390, height: 844, scale: 3, fontScale },
+    });
+    await tradeBtcAt(exchange, '95000000');
+
+    await openBtcMarket();
+
+    await screen.findByText('High');
+    expect(screen.getAllByText('95,000,000')[0]).toHaveStyle({ fontSize });
+  });
 });

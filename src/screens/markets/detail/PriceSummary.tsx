@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   formatPrice,
   formatSignedAmount,
@@ -13,6 +14,9 @@ import { useTicker } from '../../../hooks/useMarketData';
 import { getChangeColor } from '../../../theme/theme';
 import { PriceFlash } from '../PriceFlash';
 import { formatMarketQty } from './formatMarketQty';
+
+/** Below this, at normal text size, a large price reaches the daily figures. */
+const MIN_LARGE_PRICE_WINDOW_WIDTH = 360;
 
 function DailyFigure({ label, value }: { label: string; value: string }) {
   return (
@@ -36,6 +40,8 @@ function DailyFigure({ label, value }: { label: string; value: string }) {
 export function PriceSummary({ market }: { market: Market }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactScreen();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LARGE_PRICE_WINDOW_WIDTH;
   const ticker = useTicker(market.id);
   if (!ticker) {
     return (
@@ -51,7 +57,7 @@ export function PriceSummary({ market }: { market: Market }) {
       <Column fill align="flex-start">
         <PriceFlash price={ticker.last}>
           <AppText
-            size={isCompact ? 24 : 32}
+            size={isCompact || isNarrow ? 24 : 32}
             weight={700}
             numberOfLines={1}
             adjustsFontSizeToFit
