@@ -8,12 +8,6 @@ export function getBankAccountId({
   return `${bankCode}_${accountNumber}`;
 }
 
-export function isSameBankAccount(
-  account: BankAccount,
-  otherAccount: BankAccount | undefined,
-): boolean {
-  return (
-    account.bankCode === otherAccount?.bankCode &&
-    account.accountNumber === otherAccount.accountNumber
-  );
+export function isSameBankAccount(a?: BankAccount, b?: BankAccount): boolean {
+  return a?.bankCode === b?.bankCode && a?.accountNumber === b?.accountNumber;
 }

@@ -1,5 +1,5 @@
 import type { User } from '../auth/types';
-import type { BankAccount } from '../reference/banks';
+import { isSameBankAccount } from '../kyc/bankAccountId';
 import type { EpochMs } from '../time/duration';
 import { getDepositSymbol, type DepositReport } from './depositReport';
 import type { Transfer } from './types';
@@ -8,10 +8,6 @@ type DepositFields = Pick<
   Transfer,
   'amount' | 'bankAccount' | 'bankTransactionId' | 'txHash' | 'address' | 'memo'
 >;
-
-export function isSameBankAccount(a?: BankAccount, b?: BankAccount): boolean {
-  return a?.bankCode === b?.bankCode && a?.accountNumber === b?.accountNumber;
-}
 
 /** A frozen account still receives; one that is closing must stay empty. */
 export function canReceiveDeposits(user: User): boolean {

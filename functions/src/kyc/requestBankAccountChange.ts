@@ -1,4 +1,3 @@
-import { findAccessRefusal } from '../../../domain/core/access';
 import { RefusalError } from '../../../domain/core/RefusalError';
 import { isSameBankAccount } from '../../../domain/kyc/bankAccountId';
 import { queryLatestBankAccountChange } from '../../../domain/kyc/queries';
@@ -7,17 +6,13 @@ import type { BankAccountChange } from '../../../domain/kyc/types';
 import type { BankAccount } from '../../../domain/reference/banks';
 import { prepareSecurityMail } from '../auth/securityMail';
 import { verifyActionCode } from '../auth/verifyActionCode';
+import { readQuery, type ReadScope } from '../core/firestore';
 import {
-  readDocument,
-  readQuery,
-  requireDocument,
-  type ReadScope,
-} from '../core/firestore';
-import {
-  assertSameRequest,
   deriveDocumentId,
   hashRequest,
+  readFirstResult,
 } from '../core/idempotency';
+import { requireVerifiedUser } from '../core/requireVerifiedUser';
 import type { CallHandler } from '../core/serverArea';
 import { createDocument, runTransaction } from '../core/transaction';
 import { assertBankAccountAvailable } from './bankAccountClaims';
@@ -28,11 +23,7 @@ async function requireEligibleUser(
   userId: string,
   newAccount: BankAccount,
 ) {
-  const user = await requireDocument(scope, 'users', userId);
-  const accessRefusal = findAccessRefusal(user, 'verified');
-  if (accessRefusal) {
-    throw new RefusalError(accessRefusal);
-  }
+  const user = await requireVerifiedUser(scope, userId);
   if (isSameBankAccount(newAccount, user.bankAccount)) {
     throw new RefusalError('bank_account_unchanged', {
       field: 'bankAccountNo',
@@ -56,15 +47,10 @@ export const requestBankAccountChange: CallHandler<
   const changeId = deriveDocumentId('bank', userId, request.idempotencyKey);
   const newAccount = getSubmittedBankAccount(request);
 
-  async function readFirstResult(scope: ReadScope) {
-    const change = await readDocument(scope, 'bankAccountChanges', changeId);
-    if (change) {
-      assertSameRequest(change, request);
-    }
-    return change;
-  }
+  const readStoredChange = (scope: ReadScope) =>
+    readFirstResult(scope, 'bankAccountChanges', changeId, request);
 
-  const firstResult = await readFirstResult(context);
+  const firstResult = await readStoredChange(context);
   if (firstResult) {
     return firstResult;
   }
@@ -73,7 +59,7 @@ export const requestBankAccountChange: CallHandler<
   await verifyActionCode(context, request.mfaCode);
 
   return runTransaction(context, async scope => {
-    const concurrentResult = await readFirstResult(scope);
+    const concurrentResult = await readStoredChange(scope);
     if (concurrentResult) {
       return concurrentResult;
     }

@@ -3,11 +3,11 @@ import { hasMinimumAge } from '../../../domain/kyc/minimumAge';
 import { getSubmittedBankAccount } from '../../../domain/kyc/submittedBankAccount';
 import type { KycSubmission } from '../../../domain/kyc/types';
 import { findBank } from '../../../domain/reference/banks';
-import { readDocument, requireDocument } from '../core/firestore';
+import { requireDocument } from '../core/firestore';
 import {
-  assertSameRequest,
   deriveDocumentId,
   hashRequest,
+  readFirstResult,
 } from '../core/idempotency';
 import type { CallHandler } from '../core/serverArea';
 import {
@@ -24,13 +24,13 @@ export const submitKyc: CallHandler<'submitKyc'> = (request, context) => {
   const submissionId = deriveDocumentId('kyc', userId, idempotencyKey);
 
   return runTransaction(context, async scope => {
-    const firstResult = await readDocument(
+    const firstResult = await readFirstResult(
       scope,
       'kycSubmissions',
       submissionId,
+      request,
     );
     if (firstResult) {
-      assertSameRequest(firstResult, request);
       return firstResult;
     }
 

@@ -2,11 +2,11 @@ import { RefusalError } from '../../../domain/core/RefusalError';
 import { MAX_PHOTO_UPLOADS_PER_HOUR } from '../../../domain/photos/limits';
 import { queryUserPhotosSince } from '../../../domain/photos/queries';
 import { HOUR_MS } from '../../../domain/time/duration';
-import { readDocument, readQuery } from '../core/firestore';
+import { readQuery } from '../core/firestore';
 import {
-  assertSameRequest,
   deriveDocumentId,
   hashRequest,
+  readFirstResult,
 } from '../core/idempotency';
 import type { CallHandler } from '../core/serverArea';
 import {
@@ -37,9 +37,7 @@ export const createPhotoUpload: CallHandler<'createPhotoUpload'> = async (
   const photoRef = deriveDocumentId('photo', userId, request.idempotencyKey);
 
   await runTransaction(context, async scope => {
-    const existingPhoto = await readDocument(scope, 'photos', photoRef);
-    if (existingPhoto) {
-      assertSameRequest(existingPhoto, request);
+    if (await readFirstResult(scope, 'photos', photoRef, request)) {
       return;
     }
     await assertBelowHourlyLimit(scope, userId);

@@ -12,9 +12,9 @@ import {
 import type { PriceAlert } from '../../../domain/priceAlerts/types';
 import { readDocument, readQuery, requireDocument } from '../core/firestore';
 import {
-  assertSameRequest,
   deriveDocumentId,
   hashRequest,
+  readFirstResult,
 } from '../core/idempotency';
 import type { CallHandler } from '../core/serverArea';
 import { runTransaction, setDocument } from '../core/transaction';
@@ -60,9 +60,7 @@ export const createPriceAlert: CallHandler<'createPriceAlert'> = async (
   ]);
 
   return runTransaction(context, async scope => {
-    const storedAlert = await readDocument(scope, 'priceAlerts', alertId);
-    if (storedAlert) {
-      assertSameRequest(storedAlert, request);
+    if (await readFirstResult(scope, 'priceAlerts', alertId, request)) {
       return { alertId };
     }
     const activeAlerts = await readQuery(scope, queryActiveAlerts(userId));

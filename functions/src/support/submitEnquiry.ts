@@ -3,11 +3,11 @@ import { queryUserEnquiries } from '../../../domain/support/queries';
 import { MAX_ENQUIRIES_PER_DAY } from '../../../domain/support/schemas';
 import type { Enquiry } from '../../../domain/support/types';
 import { DAY_MS } from '../../../domain/time/duration';
-import { readDocument, readQuery } from '../core/firestore';
+import { readQuery } from '../core/firestore';
 import {
-  assertSameRequest,
   deriveDocumentId,
   hashRequest,
+  readFirstResult,
 } from '../core/idempotency';
 import type { CallHandler } from '../core/serverArea';
 import {
@@ -40,9 +40,13 @@ export const submitEnquiry: CallHandler<'submitEnquiry'> = (
   const { userId, user } = context.caller;
   const id = deriveDocumentId('enquiry', userId, idempotencyKey);
   return runTransaction(context, async scope => {
-    const storedEnquiry = await readDocument(scope, 'enquiries', id);
+    const storedEnquiry = await readFirstResult(
+      scope,
+      'enquiries',
+      id,
+      request,
+    );
     if (storedEnquiry) {
-      assertSameRequest(storedEnquiry, request);
       return storedEnquiry;
     }
     await assertBelowDailyLimit(scope, userId);

@@ -1,9 +1,7 @@
 import type { User } from '../../../../domain/auth/types';
+import { isSameBankAccount } from '../../../../domain/kyc/bankAccountId';
 import type { BankDeposit } from '../../../../domain/transfers/depositReport';
-import {
-  createDepositTransfer,
-  isSameBankAccount,
-} from '../../../../domain/transfers/depositTransfer';
+import { createDepositTransfer } from '../../../../domain/transfers/depositTransfer';
 import { createDepositEntry } from '../../../../domain/transfers/transferEntries';
 import {
   completeTransfer,
