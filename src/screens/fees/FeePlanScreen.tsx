@@ -15,7 +15,7 @@ import { CardsSkeleton } from '../../components/Skeleton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useNow } from '../../hooks/useNow';
-import { useSession } from '../../hooks/useSession';
+import { useIsSignedOut } from '../../hooks/useSession';
 import { FeePlanCard } from './FeePlanCard';
 import { FeeTerms } from './FeeTerms';
 import { SavingHeadline } from './SavingHeadline';
@@ -25,7 +25,7 @@ import { useCostPeriod } from './useCostPeriod';
 export function FeePlanScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSignedOut = useSession(session => session.status === 'signedOut');
+  const isSignedOut = useIsSignedOut();
   const now = useNow(10 * SECOND_MS);
   const user = useCurrentUser();
   const plans = useLiveQuery(queryFeePlans());

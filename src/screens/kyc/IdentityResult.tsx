@@ -12,7 +12,6 @@ import { Column } from '../../components/Layout';
 import { PageHeading } from '../../components/PageHeading';
 import { ScrollScreen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
-import { TONES } from '../../components/tones';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -44,7 +43,6 @@ export function IdentityResult({
   const { formatEventTime } = useTimeFormat();
   const { data: user } = useCurrentUser();
   const isCompact = useIsCompactScreen();
-  const { color, tint } = TONES[REVIEW_STATE_TONES[state]];
 
   const footer = (
     <>
@@ -85,8 +83,7 @@ export function IdentityResult({
         <IconDisc
           name={RESULT_ICONS[state]}
           size={isCompact ? 64 : 104}
-          color={color}
-          background={tint}
+          tone={REVIEW_STATE_TONES[state]}
         />
         <PageHeading
           isCentered

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import type { LabelledAction } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useSession } from '../../hooks/useSession';
+import { useIsSignedOut } from '../../hooks/useSession';
 import { JoinForm } from './JoinForm';
 
 interface JoinActionProps {
@@ -19,7 +19,7 @@ interface JoinActionProps {
 export function JoinAction({ season, isJoinable }: JoinActionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSignedOut = useSession(session => session.status === 'signedOut');
+  const isSignedOut = useIsSignedOut();
   const user = useCurrentUser().data;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import {
   formatKrwAmount,
-  formatSignedAmount,
+  formatSignedKrw,
   formatSignedPercent,
 } from '../../../domain/format/amounts';
 import { calculateProfitKrw } from '../../../domain/league/calculateReturn';
 import type { LeagueEntry } from '../../../domain/league/types';
-import { KRW } from '../../../domain/reference/types';
 import { InsetPanel } from '../../components/Card';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { Divider } from '../../components/Layout';
@@ -48,7 +47,7 @@ export function ReturnFiguresSheet({
         <Divider />
         <KeyValueRow
           label={t('league.figures.profit')}
-          value={`${formatSignedAmount(profitKrw)} ${KRW}`}
+          value={formatSignedKrw(profitKrw)}
           valueColor={getChangeColor(profitKrw)}
         />
         <KeyValueRow

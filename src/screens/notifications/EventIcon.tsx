@@ -1,7 +1,5 @@
 import type { NotificationEvent } from '../../../domain/notifications/types';
-import type { IconName } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
-import { TONES, type Tone } from '../../components/tones';
 
 const STATE_TONES = {
   approved: 'success',
@@ -9,16 +7,6 @@ const STATE_TONES = {
   under_review: 'warning',
   rejected: 'error',
 } as const;
-
-function ToneDisc({ name, tone }: { name: IconName; tone: Tone }) {
-  return (
-    <IconDisc
-      name={name}
-      color={TONES[tone].color}
-      background={TONES[tone].tint}
-    />
-  );
-}
 
 export function EventIcon({ event }: { event: NotificationEvent }) {
   switch (event.type) {
@@ -34,15 +22,15 @@ export function EventIcon({ event }: { event: NotificationEvent }) {
     }
     case 'transfer':
       return (
-        <ToneDisc
+        <IconDisc
           name={event.direction === 'deposit' ? 'arrow-down' : 'arrow-up'}
           tone={STATE_TONES[event.state]}
         />
       );
     case 'league_rank':
-      return <ToneDisc name="trophy-outline" tone="warning" />;
+      return <IconDisc name="trophy-outline" tone="warning" />;
     case 'league_disqualification':
-      return <ToneDisc name="trophy-broken" tone="error" />;
+      return <IconDisc name="trophy-broken" tone="error" />;
     case 'price_alert':
       return (
         <IconDisc
@@ -53,14 +41,14 @@ export function EventIcon({ event }: { event: NotificationEvent }) {
       );
     case 'identity_result':
       return (
-        <ToneDisc
+        <IconDisc
           name="card-account-details-outline"
           tone={STATE_TONES[event.state]}
         />
       );
     case 'bank_account_result':
-      return <ToneDisc name="bank-outline" tone={STATE_TONES[event.state]} />;
+      return <IconDisc name="bank-outline" tone={STATE_TONES[event.state]} />;
     case 'enquiry_reply':
-      return <ToneDisc name="headset" tone="info" />;
+      return <IconDisc name="headset" tone="info" />;
   }
 }

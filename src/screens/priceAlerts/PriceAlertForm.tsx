@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { formatSignedAmount } from '../../../domain/format/amounts';
-import { appendAmountKey } from '../../../domain/money/amountInput';
 import { Decimal } from '../../../domain/money/decimal';
 import { calculateOffsetPrice } from '../../../domain/priceAlerts/alertDraft';
 import type { Market } from '../../../domain/reference/types';
+import { AmountKeypad } from '../../components/AmountKeypad';
 import { Button } from '../../components/Button';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { Keypad } from '../../components/Keypad';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { SheetBody } from '../../components/SheetPanel';
@@ -42,10 +41,6 @@ export function PriceAlertForm({
   });
   const { text, changeText, lastPrice } = form;
   const maxDecimals = new Decimal(market.tickSize).decimalPlaces();
-
-  function enterKeys(keys: string) {
-    changeText(appendAmountKey(text, keys, maxDecimals));
-  }
 
   return (
     <SheetBody
@@ -87,16 +82,11 @@ export function PriceAlertForm({
           ))}
         </Row>
       )}
-      <Keypad
+      <AmountKeypad
+        text={text}
+        maxDecimals={maxDecimals}
         disabled={form.isSubmitting}
-        onKeyPress={enterKeys}
-        auxiliaryKey={
-          maxDecimals === 0
-            ? { label: '000', onPress: () => enterKeys('000') }
-            : undefined
-        }
-        onDelete={() => changeText(text.slice(0, -1))}
-        onClear={() => changeText('')}
+        onChange={changeText}
       />
     </SheetBody>
   );

@@ -10,7 +10,7 @@ import { CoinIcon } from '../../components/CoinIcon';
 import { IconDisc } from '../../components/IconDisc';
 import { Column, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
-import { useTicker } from '../../hooks/useMarketData';
+import { useLastPrice } from '../../hooks/useMarketData';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { size } from '../../theme/tokens';
 import { DeleteAlertButton } from './DeleteAlertButton';
@@ -23,7 +23,7 @@ const DIRECTION_BADGES = {
 function useAlertStatus({ marketId, price, firedAt }: PriceAlert): string {
   const { t } = useTranslation();
   const { formatEventTime } = useTimeFormat();
-  const lastPrice = useTicker(marketId)?.last;
+  const lastPrice = useLastPrice(marketId);
   if (firedAt !== undefined) {
     return formatEventTime(firedAt);
   }

@@ -8,7 +8,7 @@ import { getAlertDirection } from '../../../domain/priceAlerts/alertDraft';
 import type { AlertCondition } from '../../../domain/priceAlerts/types';
 import { KRW } from '../../../domain/reference/types';
 import { useIdempotentMutation } from '../../hooks/useCallMutation';
-import { useTicker } from '../../hooks/useMarketData';
+import { useLastPrice } from '../../hooks/useMarketData';
 import { useServices } from '../../hooks/useServices';
 
 /** The direction follows from the side of the last price that `text` is on. */
@@ -17,7 +17,7 @@ export function usePriceAlertForm(
   onCreated: (condition: AlertCondition) => void,
 ) {
   const { clipboard, haptics } = useServices();
-  const lastPrice = useTicker(marketId)?.last;
+  const lastPrice = useLastPrice(marketId);
   const creation = useIdempotentMutation('createPriceAlert');
   const [text, setText] = useState('');
   const [pasteError, setPasteError] = useState<AmountInputError>();

@@ -4,7 +4,7 @@ import {
   queryFiredAlerts,
 } from '../../../domain/priceAlerts/queries';
 import type { PriceAlert } from '../../../domain/priceAlerts/types';
-import type { Loadable } from '../../hooks/loadable';
+import { combineLoadables, type Loadable } from '../../hooks/loadable';
 import { useUserQuery } from '../../hooks/useLiveData';
 
 export interface SectionHeading {
@@ -46,12 +46,5 @@ export function usePriceAlertList(): Loadable<AlertListItem[]> {
       ],
     [active.data, fired.data],
   );
-  return {
-    data: items,
-    error: active.error ?? fired.error,
-    reload() {
-      active.reload();
-      fired.reload();
-    },
-  };
+  return combineLoadables([active, fired], items);
 }

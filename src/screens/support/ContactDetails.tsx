@@ -2,23 +2,19 @@ import { useTranslation } from 'react-i18next';
 import type { SupportContacts } from '../../../domain/support/types';
 import { Icon } from '../../components/Icon';
 import { MenuGroup, MenuRow } from '../../components/Menu';
-import { showToast } from '../../components/ToastHost';
+import { useCopyText } from '../../components/useCopyText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 
 export function ContactDetails({ contacts }: { contacts: SupportContacts }) {
   const { t } = useTranslation();
-  const { links, clipboard } = useServices();
+  const { links } = useServices();
+  const copyText = useCopyText();
   const { email, phone, centreAddress, koreanCentreAddress } = contacts;
   const address =
     useLanguage() === 'ko'
       ? (koreanCentreAddress ?? centreAddress)
       : (centreAddress ?? koreanCentreAddress);
-
-  function copyText(text: string) {
-    clipboard.setText(text);
-    showToast({ title: t('common.copied', { label: text }) });
-  }
 
   /** A phone without a mail or call app gets the text to paste elsewhere. */
   async function openLink(url: string, text: string) {

@@ -17,18 +17,18 @@ import { InsetPanel } from '../../../components/Card';
 import { CoinIcon } from '../../../components/CoinIcon';
 import { KeyValueRow } from '../../../components/KeyValueRow';
 import { Column, Row } from '../../../components/Layout';
+import { useLastPrice } from '../../../hooks/useMarketData';
 import { HeadlineAmount } from '../components/HeadlineAmount';
 import { PnlText } from '../components/PnlText';
 import { RoundAction } from '../components/RoundAction';
 import { useAmountMask } from '../hooks/useAmountMask';
-import { useLastPrice } from '../hooks/useLastPrices';
 
 export function AssetOverview({ holding }: { holding: Holding }) {
   const { symbol, available, locked, avgCostKrw } = holding;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { maskAmount } = useAmountMask();
-  const lastPrice = useLastPrice(symbol);
+  const lastPrice = useLastPrice(getMarketId(symbol));
   const { qty, valueKrw, unrealised } = valueHolding(holding, lastPrice);
   const isCoin = symbol !== KRW;
   return (

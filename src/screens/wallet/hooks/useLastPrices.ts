@@ -20,7 +20,3 @@ export function useLastPrices(
     ),
   );
 }
-
-export function useLastPrice(symbol: string) {
-  return useMarketData(state => state.tickers[getMarketId(symbol)]?.last);
-}

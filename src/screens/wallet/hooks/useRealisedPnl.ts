@@ -7,7 +7,7 @@ import {
 } from '../../../../domain/portfolio/realisedPnl';
 import { toKstDate } from '../../../../domain/time/kst';
 import { queryLatestTradingDay } from '../../../../domain/trading/queries';
-import type { Loadable } from '../../../hooks/loadable';
+import { combineLoadables, type Loadable } from '../../../hooks/loadable';
 import { useUserQuery } from '../../../hooks/useLiveData';
 import { useServices } from '../../../hooks/useServices';
 
@@ -20,15 +20,10 @@ export function useRealisedPnl(period: PnlPeriod): Loadable<RealisedPnl> {
   const earlierDays = useUserQuery(userId =>
     queryLastTradingDayBefore(userId, startDate),
   );
-  return {
-    data:
-      latestDays.data &&
+  return combineLoadables(
+    [latestDays, earlierDays],
+    latestDays.data &&
       earlierDays.data &&
       calculateRealisedPnl(latestDays.data[0], earlierDays.data[0]),
-    error: latestDays.error ?? earlierDays.error,
-    reload() {
-      latestDays.reload();
-      earlierDays.reload();
-    },
-  };
+  );
 }

@@ -11,16 +11,17 @@ import {
   valueHolding,
   type Holding,
 } from '../../../../domain/portfolio/valuation';
+import { getMarketId } from '../../../../domain/reference/marketId';
 import { KRW } from '../../../../domain/reference/types';
 import { AppText } from '../../../components/AppText';
 import { CoinIcon } from '../../../components/CoinIcon';
 import { Column } from '../../../components/Layout';
 import { Touchable } from '../../../components/Touchable';
+import { useLastPrice } from '../../../hooks/useMarketData';
 import { PnlText } from '../components/PnlText';
 import { SplitRow } from '../components/SplitRow';
 import { useAmountMask } from '../hooks/useAmountMask';
 import { useAssetName } from '../hooks/useAssetName';
-import { useLastPrice } from '../hooks/useLastPrices';
 
 /** Subscribes to its own price, so a tick renders no other row. */
 export const HoldingRow = memo(function HoldingRow({
@@ -35,7 +36,7 @@ export const HoldingRow = memo(function HoldingRow({
   const name = useAssetName(symbol);
   const { qty, valueKrw, unrealised } = valueHolding(
     holding,
-    useLastPrice(symbol),
+    useLastPrice(getMarketId(symbol)),
   );
   return (
     <Touchable

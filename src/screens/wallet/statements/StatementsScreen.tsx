@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   formatAmount,
-  formatSignedAmount,
+  formatSignedKrw,
 } from '../../../../domain/format/amounts';
 import { getPresetPeriod } from '../../../../domain/portfolio/statement/statementPeriods';
 import type { StatementFile } from '../../../../domain/portfolio/types';
-import { KRW } from '../../../../domain/reference/types';
 import { toKstDate } from '../../../../domain/time/kst';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -40,9 +39,7 @@ function StatementSummary({ statement }: { statement: StatementFile }) {
         />
         <KeyValueRow
           label={t('wallet.profitLoss.realised')}
-          value={maskAmount(
-            `${formatSignedAmount(statement.realisedPnlKrw, 0)} ${KRW}`,
-          )}
+          value={maskAmount(formatSignedKrw(statement.realisedPnlKrw))}
           valueColor={getChangeColor(statement.realisedPnlKrw)}
         />
       </InsetPanel>

@@ -7,14 +7,15 @@ import {
 import { parseAmountInput } from '../../../../domain/money/amountInput';
 import { Decimal, type DecimalString } from '../../../../domain/money/decimal';
 import { calculateValueKrw } from '../../../../domain/portfolio/valuation';
+import { getMarketId } from '../../../../domain/reference/marketId';
 import type { Asset } from '../../../../domain/reference/types';
 import { AppText } from '../../../components/AppText';
 import { InsetPanel } from '../../../components/Card';
 import { ChoiceChip } from '../../../components/ChoiceChip';
 import { Column, Row } from '../../../components/Layout';
 import { TextField } from '../../../components/TextField';
+import { useLastPrice } from '../../../hooks/useMarketData';
 import { translateErrorCode } from '../../../i18n/translateError';
-import { useLastPrice } from '../hooks/useLastPrices';
 import { CostRows } from './CostRows';
 import type { WithdrawalValues } from './withdrawalSchema';
 
@@ -40,7 +41,7 @@ export function AmountFields({
     WithdrawalValues,
     'amount'
   >({ name: 'amount' });
-  const lastPrice = useLastPrice(symbol);
+  const lastPrice = useLastPrice(getMarketId(symbol));
   const { amount } = parseAmountInput(field.value, symbol);
   const errorCode = fieldState.error?.message;
 

@@ -16,12 +16,12 @@ import {
   type SavedDestination,
 } from '../destination/destinationForm';
 import { AmountFields } from './AmountFields';
-import { AmountKeypad } from './AmountKeypad';
 import { DestinationFields } from './DestinationFields';
 import { KeypadScrollView } from './KeypadScrollView';
 import { useWithdrawalBlock } from './useWithdrawalBlock';
 import { useWithdrawalSubmission } from './useWithdrawalSubmission';
 import { WithdrawalAction } from './WithdrawalAction';
+import { WithdrawalKeypad } from './WithdrawalKeypad';
 import { WithdrawalLimits } from './WithdrawalLimits';
 import { createWithdrawalSchema } from './withdrawalSchema';
 import { WithdrawalSummary } from './WithdrawalSummary';
@@ -60,7 +60,7 @@ export function WithdrawalForm({
 
   const footer = (
     <>
-      {isKeypadOpen && <AmountKeypad asset={asset} />}
+      {isKeypadOpen && <WithdrawalKeypad asset={asset} />}
       <WithdrawalAction
         asset={asset}
         maxAmount={maxAmount}
