@@ -111,19 +111,24 @@ it('clears the failed attempt when the user goes to reset the password', async (
   await screen.findByText('The e-mail or password is wrong.');
 
   await pressControl('Forgot password?');
-  await pressControl('Send reset link');
-  await pressControl('Back to sign in');
+  await screen.findByText('Reset your password');
+  await pressControl('Back');
 
   expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
   expect(screen.queryByText('The e-mail or password is wrong.')).toBeNull();
 });
 
 it('sends a reset link to the address that was typed', async () => {
+  // The emulator keeps unused links when its accounts are cleared.
+  const earlierLinks = await listPasswordResetLinks();
   await typeText('E-mail', user.email);
 
   await pressControl('Forgot password?');
   await pressControl('Send reset link');
   await screen.findByText('Check your e-mail');
 
-  expect(await listPasswordResetLinks()).toMatchObject([{ email: user.email }]);
+  expect(await listPasswordResetLinks()).toMatchObject([
+    ...earlierLinks,
+    { email: user.email },
+  ]);
 });

@@ -106,6 +106,7 @@ it('loads the history by itself when the connection returns', async () => {
   await sendCommand(user, createCancelCommand(await placeOrder(user)));
   const { device, network } = await launchApp({ user });
   await pressControl('Orders', 'tab');
+  await screen.findByRole('tab', { name: 'History' });
   network.setMode('cut');
   device.connectivity.setOnline(false);
   await pressControl('History', 'tab');
