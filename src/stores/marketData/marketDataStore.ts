@@ -9,6 +9,9 @@ import { MarketFeed } from './MarketFeed';
 const STORAGE_KEY = 'marketData.v1';
 const SAVE_INTERVAL_MS = 10 * SECOND_MS;
 
+/** The next screen may ask for prices only after it has loaded the user. */
+export const FEED_RELEASE_DELAY_MS = 2 * SECOND_MS;
+
 /** Runs the feed while the app is in the foreground and a screen needs it. */
 export function createMarketDataStore(services: AppServices) {
   const { appState, clock, connectivity, database, storage } = services;
@@ -25,6 +28,7 @@ export function createMarketDataStore(services: AppServices) {
   let isOnline = true;
   let isRunning = false;
   let savedAt = 0;
+  let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function saveState() {
     const { feedState, ...savedState } = store.getState();
@@ -80,7 +84,8 @@ export function createMarketDataStore(services: AppServices) {
     return () => {
       consumerCount -= 1;
       // Deferred, so that moving between two screens keeps the listeners.
-      setTimeout(updateFeed);
+      clearTimeout(releaseTimer);
+      releaseTimer = setTimeout(updateFeed, FEED_RELEASE_DELAY_MS);
     };
   }
 
@@ -103,6 +108,8 @@ export function createMarketDataStore(services: AppServices) {
     return () => {
       unwatchAppState();
       unwatchConnectivity();
+      // The screens release the feed after this, and no other screen follows.
+      setTimeout(updateFeed);
     };
   }
 
