@@ -30,6 +30,7 @@ module.exports = {
         'firebase-functions',
         'nodemailer',
         // Installed by benchmarks/package.json.
+        '@ixjb94/indicators',
         'react-native-wagmi-charts',
         // How knip misreads a @jest-environment path.
         /^vitest-environment-/,

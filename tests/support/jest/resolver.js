@@ -1,6 +1,12 @@
 const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
 const resolveForReanimated = require('react-native-reanimated/jest/resolver');
 
+/**
+ * Firestore's phone build, which uses long polling. Its Node build uses gRPC,
+ * on which the emulator sometimes sends a corrupt frame to a listener.
+ */
+const PHONE_CONDITIONS = ['react-native'];
+
 /** Metro loads the sheet's source; its CommonJS build has broken worklets. */
 function selectSheetSource(packageJson) {
   return packageJson.name === '@gorhom/bottom-sheet'
@@ -11,6 +17,8 @@ function selectSheetSource(packageJson) {
 module.exports = (request, options) =>
   resolveForReanimated(request, {
     ...options,
+    conditions:
+      request === '@firebase/firestore' ? PHONE_CONDITIONS : options.conditions,
     defaultResolver: (innerRequest, innerOptions) =>
       resolveForReactNative(innerRequest, {
         ...innerOptions,
