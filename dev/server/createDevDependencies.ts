@@ -1,6 +1,5 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { Firestore } from 'firebase-admin/firestore';
 import { createTransport } from 'nodemailer';
 import type {
   ServerDependencies,
@@ -13,6 +12,7 @@ import {
   getPorts,
 } from '../environment/processEnvironment';
 import { createLocalPhotoStorage } from '../photos/createLocalPhotoStorage';
+import { EmulatorFirestore } from './EmulatorFirestore';
 
 export const DEV_SETTINGS: ServerSettings = {
   mfaEncryptionKey: Buffer.alloc(32, 'dev').toString('base64'),
@@ -35,7 +35,7 @@ export function createDevDependencies(
   const app = getApps()[0] ?? initializeApp({ projectId: DEV_PROJECT_ID });
   return {
     firestore: configureFirestore(
-      new Firestore({ projectId: firestoreProjectId }),
+      new EmulatorFirestore({ projectId: firestoreProjectId }),
     ),
     auth: getAuth(app),
     clock: Date,
