@@ -5,7 +5,10 @@ import functionsPackage from '../../functions/package.json';
  * A deploy uploads functions/ alone, so the bundle holds domain/ and its
  * libraries. Only the dependencies of functions/package.json stay external.
  */
-export function getFunctionsBundleOptions(entryFile: string, outputFile: string): BuildOptions {
+export function getFunctionsBundleOptions(
+  entryFile: string,
+  outputFile: string,
+): BuildOptions {
   return {
     entryPoints: [entryFile],
     outfile: outputFile,
