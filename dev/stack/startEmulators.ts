@@ -21,7 +21,11 @@ export async function startEmulators(extraArguments: string[] = []) {
   await bundler.rebuild();
   await bundler.watch();
 
-  const env = { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120' };
+  const env = {
+    ...process.env,
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require "${require.resolve('./disableKeepAlive.js')}"`,
+  };
   const emulators = startProcess(
     firebase,
     [
