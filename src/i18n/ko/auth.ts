@@ -98,7 +98,7 @@ export const auth: typeof english = {
     paste: '붙여넣기',
     checking: '인증번호 확인 중',
     lockedTitle: '인증번호를 5회 잘못 입력했어요',
-    lockedCountdown: '{{countdown}} 후 다시 시도',
+    lockedCountdown: '다시 시도까지 {{countdown}} 남음',
   },
   setup: {
     header: '2단계 인증',

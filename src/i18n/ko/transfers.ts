@@ -103,7 +103,7 @@ export const transfers: typeof english = {
     balanceTooLow:
       '최소 출금액과 수수료를 더한 {{requiredAmount, amount}} {{symbol}} 이상이 필요해요.',
     offline: '오프라인 상태예요. 연결되면 출금할 수 있어요.',
-    lockedTitle: '{{countdown}} 후에 출금할 수 있어요.',
+    lockedTitle: '출금 잠금 해제까지 {{countdown}} 남았어요.',
     lockedMessage: '인증번호를 여러 번 잘못 입력했어요.',
     holdReasons: {
       password_changed: '비밀번호가 변경됐어요.',
