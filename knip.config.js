@@ -5,6 +5,7 @@ module.exports = {
       entry: [
         'backoffice/main.ts',
         'backoffice/vite.config.mts',
+        'benchmarks/app/{page/main.tsx,vite.config.mts}',
         'benchmarks/suites/*.ts',
         'benchmarks/chart/jest.config.js',
         'benchmarks/indicators/timeIndicators.ts',

@@ -3,7 +3,7 @@ import { getLoopbackUrl } from '../../../dev/environment/ports';
 import { requireProgram } from '../../../dev/environment/prerequisites';
 import { getPorts } from '../../../dev/environment/processEnvironment';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1360, height: 860 };
 
 const baseURL = getLoopbackUrl(getPorts().preview);
