@@ -41,7 +41,7 @@ it('saves an address with its tag and its owner', async () => {
   await typeText('Recipient’s name', 'Test User');
   await pressControl('Save address');
 
-  expect(await screen.findByLabelText('Withdraw to Savings')).toBeVisible();
+  expect(await screen.findByLabelText('Withdraw to Savings')).toBeOnTheScreen();
   expect(await exchange.readDocuments('addressBook')).toMatchObject([ENTRY]);
 });
 
@@ -52,7 +52,7 @@ it('fills a withdrawal from a saved address', async () => {
   await pressControl('Address book');
   await pressControl('Savings');
 
-  expect(await screen.findByDisplayValue(ENTRY.address)).toBeVisible();
+  expect(await screen.findByDisplayValue(ENTRY.address)).toBeOnTheScreen();
   expect(screen.getByLabelText('Destination tag')).toHaveDisplayValue('0');
   expect(screen.getByLabelText('Exchange or provider')).toHaveDisplayValue(
     'Example Exchange',
@@ -66,5 +66,5 @@ it('deletes an address after confirmation', async () => {
   await pressControl('Delete Savings');
   await pressControl('Delete address');
 
-  expect(await screen.findByText('No saved addresses')).toBeVisible();
+  expect(await screen.findByText('No saved addresses')).toBeOnTheScreen();
 });

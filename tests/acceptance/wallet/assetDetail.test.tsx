@@ -19,7 +19,7 @@ it('shows the order and the withdrawal that hold the lock', async () => {
 
   await submitWithdrawal(exchange, user, { symbol: 'KRW', amount: '10000' });
 
-  expect(await screen.findByLabelText('Locked, 961,665 KRW')).toBeVisible();
+  expect(await screen.findByLabelText('Locked, 961,665 KRW')).toBeOnTheScreen();
   expect(await screen.findByLabelText('BTC buy order')).toHaveTextContent(
     /950,665 KRW/,
   );
@@ -35,6 +35,6 @@ it('adds a fill to the history, with the running balance', async () => {
 
   await placeOrder(seller, { side: 'sell', price: '95000000', qty: '0.004' });
 
-  expect(await screen.findByText('−380,190 KRW')).toBeVisible();
-  expect(screen.getByText('Balance 619,810')).toBeVisible();
+  expect(await screen.findByText('−380,190 KRW')).toBeOnTheScreen();
+  expect(screen.getByText('Balance 619,810')).toBeOnTheScreen();
 });

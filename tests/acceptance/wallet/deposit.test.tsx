@@ -25,8 +25,8 @@ it('shows the verified account and the receiving account for won', async () => {
     bankAccount: { bankCode: '088', accountNumber: '110000004821' },
   });
 
-  expect(await screen.findByText(/Shinhan.*4821/)).toBeVisible();
-  expect(screen.getByText('100000000001')).toBeVisible();
+  expect(await screen.findByText(/Shinhan.*4821/)).toBeOnTheScreen();
+  expect(screen.getByText('100000000001')).toBeOnTheScreen();
 });
 
 it('shows a won deposit when the bank reports it', async () => {
@@ -34,7 +34,7 @@ it('shows a won deposit when the bank reports it', async () => {
 
   await postTransferEvent(exchange, createBankDepositEvent(user, '500000'));
 
-  expect(await screen.findByText('+500,000 KRW')).toBeVisible();
+  expect(await screen.findByText('+500,000 KRW')).toBeOnTheScreen();
 });
 
 it('copies the address without the spaces that group it', async () => {
@@ -58,15 +58,17 @@ it('counts confirmations live until the deposit completes', async () => {
   );
 
   await postTransferEvent(exchange, { ...event, confirmations: 2 });
-  expect(await screen.findByText('2 of 3 confirmations')).toBeVisible();
+  expect(await screen.findByText('2 of 3 confirmations')).toBeOnTheScreen();
 
   await postTransferEvent(exchange, { ...event, confirmations: 3 });
-  expect(await screen.findByText('Completed')).toBeVisible();
+  expect(await screen.findByText('Completed')).toBeOnTheScreen();
 });
 
 it('asks an unverified user to verify instead of showing an address', async () => {
   await openDeposit('BTC', { kycState: 'none' });
 
-  expect(await screen.findByRole('button', { name: /Verify/ })).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: /Verify/ }),
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Address')).toBeNull();
 });

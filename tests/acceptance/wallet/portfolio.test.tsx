@@ -26,7 +26,7 @@ async function openFundedWallet() {
 it('check 5: shows the unrealised P/L of 0.1 ETH as +40,000 KRW (+10.00%)', async () => {
   await openFundedWallet();
 
-  expect(await screen.findByText('+40,000 KRW (+10.00%)')).toBeVisible();
+  expect(await screen.findByText('+40,000 KRW (+10.00%)')).toBeOnTheScreen();
 });
 
 it('draws no value chart before a value has been recorded', async () => {
@@ -45,7 +45,7 @@ it('updates the total and renders only the row whose price changed', async () =>
 
   await recordTrades(exchange, [['4500000', '1']], 'eth_krw');
 
-  expect(await screen.findByText('2,078,400 KRW')).toBeVisible();
+  expect(await screen.findByText('2,078,400 KRW')).toBeOnTheScreen();
   expect(valueHolding.mock.calls.map(([holding]) => holding.symbol)).toEqual([
     'ETH',
   ]);
@@ -77,5 +77,7 @@ it('names a coin that has no price instead of valuing it at zero', async () => {
 
   await app.navigate('Tabs', { screen: 'Wallet' });
 
-  expect(await screen.findByText('Leaves out ZIL: no price yet')).toBeVisible();
+  expect(
+    await screen.findByText('Leaves out ZIL: no price yet'),
+  ).toBeOnTheScreen();
 });

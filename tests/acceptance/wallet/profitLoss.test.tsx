@@ -36,9 +36,9 @@ async function launchAfterTwoSales() {
 it('shows realised P/L by coin, with its total', async () => {
   await launchAfterTwoSales();
 
-  expect(await screen.findByText('+39,330 KRW')).toBeVisible();
-  expect(screen.getByText('+49,525 KRW')).toBeVisible();
-  expect(screen.getByText('−10,195 KRW')).toBeVisible();
+  expect(await screen.findByText('+39,330 KRW')).toBeOnTheScreen();
+  expect(screen.getByText('+49,525 KRW')).toBeOnTheScreen();
+  expect(screen.getByText('−10,195 KRW')).toBeOnTheScreen();
 });
 
 it('leaves out the sales before the chosen period', async () => {

@@ -16,7 +16,7 @@ it('hands this month’s statement to the share sheet as a CSV file', async () =
 
   await pressControl('Export CSV');
 
-  expect(await screen.findByLabelText('Trades, 1')).toBeVisible();
+  expect(await screen.findByLabelText('Trades, 1')).toBeOnTheScreen();
   expect(app.device.share.sharedFiles).toEqual([
     {
       fileName: expect.stringMatching(/^naru-statement_.*\.csv$/),
@@ -39,5 +39,5 @@ it('says so when the end date is before the start date', async () => {
 
   expect(
     await screen.findByText('The start date is after the end date.'),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });

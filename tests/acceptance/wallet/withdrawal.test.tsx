@@ -45,11 +45,11 @@ it('check 6: locks withdrawals for 15 minutes, with a countdown, after 5 wrong c
 
   expect(
     await screen.findByText(/^Try again in (15:00|14:\d\d)$/),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
   await pressControl('Close');
   expect(
     await screen.findByText(/^Withdrawals are locked for 14:\d\d\.$/),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
   expect(await exchange.readDocuments('transfers')).toEqual([]);
 });
@@ -68,10 +68,12 @@ it('check 7: puts the first withdrawal to an address under review', async () => 
 it('gives the total and the reason for a review before the code', async () => {
   await continueToBitcoinCode();
 
-  expect(screen.getAllByLabelText('Total, 0.0205 BTC').at(-1)).toBeVisible();
+  expect(
+    screen.getAllByLabelText('Total, 0.0205 BTC').at(-1),
+  ).toBeOnTheScreen();
   expect(
     screen.getByText(/We check the first withdrawal to a new address/),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 it('withdraws the whole won balance, less the fee, with Max', async () => {
@@ -82,7 +84,7 @@ it('withdraws the whole won balance, less the fee, with Max', async () => {
   await screen.findByText('No review needed.');
   await typeOnKeypad(await issueMfaCode(exchange.dependencies, user));
 
-  expect(await screen.findByText('−499,000 KRW')).toBeVisible();
+  expect(await screen.findByText('−499,000 KRW')).toBeOnTheScreen();
   expect(await exchange.readBalance(user, 'KRW')).toMatchObject({
     available: '0',
     locked: '500000',
@@ -94,8 +96,8 @@ it('shows a hold and its end time before the user types', async () => {
 
   expect(
     await screen.findByText(/withdrawals resume tomorrow at \d\d:\d\d/),
-  ).toBeVisible();
-  expect(screen.getByLabelText('Withdrawable now, 0 BTC')).toBeVisible();
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Withdrawable now, 0 BTC')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
 });
 

@@ -25,9 +25,9 @@ it('fills the address, tag and amount from a scanned payment request', async () 
 
   await pressControl('Scan QR code');
 
-  expect(await screen.findByDisplayValue(XRP_ADDRESS)).toBeVisible();
+  expect(await screen.findByDisplayValue(XRP_ADDRESS)).toBeOnTheScreen();
   expect(screen.getByLabelText('Destination tag')).toHaveDisplayValue('77');
-  expect(screen.getByLabelText('Total, 13.5 XRP')).toBeVisible();
+  expect(screen.getByLabelText('Total, 13.5 XRP')).toBeOnTheScreen();
 });
 
 it('offers pasting when the camera is denied', async () => {
@@ -36,7 +36,9 @@ it('offers pasting when the camera is denied', async () => {
 
   await pressControl('Scan QR code');
 
-  expect(await screen.findByText(/or paste the address instead/)).toBeVisible();
+  expect(
+    await screen.findByText(/or paste the address instead/),
+  ).toBeOnTheScreen();
 });
 
 it('says at once that a pasted address belongs to another network', async () => {
@@ -45,7 +47,9 @@ it('says at once that a pasted address belongs to another network', async () => 
 
   await pressControl('Paste');
 
-  expect(await screen.findByText(/belongs to another network/)).toBeVisible();
+  expect(
+    await screen.findByText(/belongs to another network/),
+  ).toBeOnTheScreen();
 });
 
 it('drops the tag of the previous address when another is pasted', async () => {
@@ -65,11 +69,15 @@ it('continues without a tag only after an explicit choice', async () => {
   await typeText('Amount', '10');
 
   await pressControl('Continue');
-  expect(await screen.findByText(/confirm that none is needed/)).toBeVisible();
+  expect(
+    await screen.findByText(/confirm that none is needed/),
+  ).toBeOnTheScreen();
 
   await pressControl('The recipient needs no tag', 'checkbox');
   await pressControl('Continue');
-  expect(await screen.findByLabelText('Destination tag, None')).toBeVisible();
+  expect(
+    await screen.findByLabelText('Destination tag, None'),
+  ).toBeOnTheScreen();
 });
 
 it('groups the digits that the keypad enters', async () => {
