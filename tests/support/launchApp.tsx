@@ -42,6 +42,10 @@ let closeRunningApp: (() => Promise<void>) | undefined;
 // Firestore logs each failed attempt while a test cuts the network.
 setLogLevel('silent');
 
+// A long-polling connection to the Firestore emulator occasionally stops
+// delivering snapshots, with no error.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
+
 afterEach(() => closeRunningApp?.());
 
 async function markWelcomeSeen({ storage }: FakeDeviceServices) {

@@ -2,10 +2,10 @@ const resolveForReactNative = require('@react-native/jest-preset/jest/resolver')
 const resolveForReanimated = require('react-native-reanimated/jest/resolver');
 
 /**
- * Firestore's phone build, which uses long polling. Its Node build uses gRPC,
- * on which the emulator sometimes sends a corrupt frame to a listener.
+ * Firestore's browser build uses long polling, as on a phone. Its Node build
+ * uses gRPC, on which the emulator sometimes sends a listener a corrupt frame.
  */
-const PHONE_CONDITIONS = ['react-native'];
+const LONG_POLLING_CONDITIONS = ['browser', 'require'];
 
 /** Metro loads the sheet's source; its CommonJS build has broken worklets. */
 function selectSheetSource(packageJson) {
@@ -18,7 +18,9 @@ module.exports = (request, options) =>
   resolveForReanimated(request, {
     ...options,
     conditions:
-      request === '@firebase/firestore' ? PHONE_CONDITIONS : options.conditions,
+      request === '@firebase/firestore'
+        ? LONG_POLLING_CONDITIONS
+        : options.conditions,
     defaultResolver: (innerRequest, innerOptions) =>
       resolveForReactNative(innerRequest, {
         ...innerOptions,
