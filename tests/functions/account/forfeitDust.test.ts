@@ -1,25 +1,20 @@
 import { issueMfaCode } from '../../../dev/accounts/issueMfaCode';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { WRONG_CODE } from '../auth/authFixtures';
 
 const KRW_DUST = { symbol: 'KRW', amount: '420' };
 const idempotencyKey = 'forfeit-key-1';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser({
     balances: { KRW: '420', XRP: '0.3', BTC: '0.001' },
   });
 });
-
-afterEach(() => exchange.stop());
 
 async function forfeitBalances(...balances: (typeof KRW_DUST)[]) {
   const mfaCode = await issueMfaCode(exchange.dependencies, user);

@@ -1,21 +1,16 @@
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { readMailSubjects, signIn } from '../auth/authFixtures';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
   await exchange.openSession(user);
   await user.call('freezeAccount', {});
 });
-
-afterEach(() => exchange.stop());
 
 it('blocks security changes', async () => {
   await expect(

@@ -1,18 +1,10 @@
 import { issueMfaCode } from '../../../dev/accounts/issueMfaCode';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { WRONG_CODE } from '../auth/authFixtures';
 
-let exchange: HostedExchange;
-
-beforeEach(async () => {
-  exchange = await startHostedExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startHostedExchange);
 
 async function callWithCode(
   user: TestUser,

@@ -1,8 +1,6 @@
 import { issueMfaCode } from '../../../dev/accounts/issueMfaCode';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import {
   WRONG_CODE,
@@ -12,15 +10,12 @@ import {
   verifyCode,
 } from './authFixtures';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 const sendActionCode = (mfaCode: string, call = user.call) =>
   call('authorizeBiometricChange', { isEnabled: true, mfaCode });

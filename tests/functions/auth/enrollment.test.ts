@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { CallFunction } from '../../../domain/contract';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import { generateNextCode, verifyCode } from './authFixtures';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let userId: string;
 let call: CallFunction;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   const login = {
     email: `${randomUUID()}@example.com`,
     password: randomUUID(),
@@ -19,8 +16,6 @@ beforeEach(async () => {
   userId = (await exchange.dependencies.auth.createUser(login)).uid;
   call = await exchange.signInWithPasswordOnly(login);
 });
-
-afterEach(() => exchange.stop());
 
 const registerUser = () =>
   call('registerUser', { hasConsented: true, language: 'en' });

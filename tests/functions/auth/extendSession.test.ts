@@ -1,15 +1,7 @@
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 
-let exchange: HostedExchange;
-
-beforeEach(async () => {
-  exchange = await startHostedExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startHostedExchange);
 
 it('sets expiresAt 30 minutes after the call', async () => {
   const user = await exchange.createUser();

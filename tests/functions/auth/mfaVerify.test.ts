@@ -4,10 +4,8 @@ import { createCallFunction } from '../../../dev/server/createCallFunction';
 import type { CallFunction } from '../../../domain/contract';
 import { toRefusalError } from '../../../domain/core/RefusalError';
 import { generateTotpCode } from '../../../functions/src/auth/totp';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import {
   WRONG_CODE,
@@ -18,17 +16,14 @@ import {
   verifyCode,
 } from './authFixtures';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 let passwordClient: CallFunction;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
   passwordClient = await exchange.signInWithPasswordOnly(user);
 });
-
-afterEach(() => exchange.stop());
 
 const sendCorrectCode = () =>
   verifyCode(passwordClient, generateNextCode(exchange, user.totpSecret));

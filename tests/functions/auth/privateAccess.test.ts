@@ -2,21 +2,16 @@ import { signInWithPassword } from '../../../dev/accounts/identityToolkit';
 import { getLoopbackUrl } from '../../../dev/environment/ports';
 import { getPorts } from '../../../dev/environment/processEnvironment';
 import { createCallFunction } from '../../../dev/server/createCallFunction';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser({ balances: { KRW: '1000' } });
 });
-
-afterEach(() => exchange.stop());
 
 /** Reads the user's won balance through the rules. Returns the HTTP status. */
 async function readBalanceAsClient(idToken: string): Promise<number> {

@@ -1,22 +1,17 @@
 import { prepareMfaReset } from '../../../functions/src/auth/mfaReset';
 import { requireDocument } from '../../../functions/src/core/firestore';
 import { runTransaction } from '../../../functions/src/core/transaction';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { collectRefusals, signIn } from './authFixtures';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 async function redeemCode(recoveryCode = user.recoveryCodes[0] ?? '') {
   const call = await exchange.signInWithPasswordOnly(user);

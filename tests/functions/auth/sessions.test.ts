@@ -1,21 +1,16 @@
 import { openDevSession } from '../../../dev/accounts/openDevSession';
 import { deleteExpiredSessions } from '../../../functions/src/auth/deleteExpiredSessions';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { signIn } from './authFixtures';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 it("does not revoke another user's session", async () => {
   const otherUser = await exchange.createUser();

@@ -3,10 +3,8 @@ import {
   type CallFunction,
   type CallableName,
 } from '../../../domain/contract';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import { EXPECTED_ACCESS } from './expectedAccess';
 
 // The request is parsed after the access check, so an invalid request shows
@@ -52,11 +50,10 @@ const OUTCOMES_BY_ACCESS = {
   },
 };
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange, { scope: 'file' });
 let callers: Record<keyof typeof PASSWORD_OUTCOMES, CallFunction>;
 
 beforeAll(async () => {
-  exchange = await startHostedExchange();
   // The three callers without a live session are staff, the highest role.
   const staff = await exchange.createUser({ role: 'staff' });
   const trader = await exchange.createUser();
@@ -80,8 +77,6 @@ beforeAll(async () => {
     staff: staff.call,
   };
 });
-
-afterAll(() => exchange.stop());
 
 it('has an expected access level for every callable', () => {
   expect(Object.values(EXPECTED_ACCESS).flat().sort()).toEqual(

@@ -3,10 +3,8 @@ import {
   type CallableName,
 } from '../../../domain/contract';
 import { RefusalError } from '../../../domain/core/RefusalError';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import { SAMPLE_DECIMAL, createSampleRequest } from './sampleRequests';
 
 const INVALID_DECIMALS = [
@@ -56,13 +54,7 @@ function generateInvalidValues(value: unknown, field = ''): unknown[] {
   ];
 }
 
-let exchange: HostedExchange;
-
-beforeAll(async () => {
-  exchange = await startHostedExchange();
-});
-
-afterAll(() => exchange.stop());
+const exchange = setUpHostedExchange(startHostedExchange, { scope: 'file' });
 
 async function readUpdateTimes() {
   const collections = await exchange.dependencies.firestore.listCollections();

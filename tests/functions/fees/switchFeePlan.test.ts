@@ -1,17 +1,9 @@
 import { HOUR_MS } from '../../../domain/time/duration';
 import { placeOrder } from '../../support/orderCommands';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 
-let exchange: HostedExchange;
-
-beforeAll(async () => {
-  exchange = await startHostedExchange();
-});
-
-afterAll(() => exchange.stop());
+const exchange = setUpHostedExchange(startHostedExchange, { scope: 'file' });
 
 function createUserWhoSwitched(hoursAgo: number) {
   const feePlanChangedAt = exchange.clock.now() - hoursAgo * HOUR_MS;

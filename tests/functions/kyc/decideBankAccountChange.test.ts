@@ -1,22 +1,19 @@
 import { createBankAccountChange } from '../../../dev/kyc/createBankAccountChange';
 import type { ReviewDecision } from '../../../domain/kyc/decisionSchemas';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { APPROVAL, REJECTION } from './kycRequests';
 
 const CURRENT_ACCOUNT = { bankCode: '088', accountNumber: '110000004821' };
 const NEW_ACCOUNT = { bankCode: '090', accountNumber: '3333000001234' };
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let staff: TestUser;
 let user: TestUser;
 let changeId: string;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   staff = await exchange.createUser({ role: 'staff' });
   user = await exchange.createUser({ bankAccount: CURRENT_ACCOUNT });
   ({ id: changeId } = await createBankAccountChange(
@@ -25,8 +22,6 @@ beforeEach(async () => {
     { newAccount: NEW_ACCOUNT },
   ));
 });
-
-afterEach(() => exchange.stop());
 
 function decideChange(decision: ReviewDecision) {
   return staff.call('decideBankAccountChange', { changeId, decision });

@@ -1,23 +1,18 @@
 import { issueMfaCode } from '../../../dev/accounts/issueMfaCode';
 import { createBankAccountChange } from '../../../dev/kyc/createBankAccountChange';
 import type { RequestOf } from '../../../domain/contract';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 
 const CURRENT_ACCOUNT = { bankCode: '088', accountNumber: '110000004821' };
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser({ bankAccount: CURRENT_ACCOUNT });
 });
-
-afterEach(() => exchange.stop());
 
 async function requestChange(
   fields: Partial<RequestOf<'requestBankAccountChange'>> = {},

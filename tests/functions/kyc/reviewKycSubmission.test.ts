@@ -1,14 +1,12 @@
 import { createKycSubmission } from '../../../dev/kyc/createKycSubmission';
 import { SPECIMEN_JPEGS } from '../../../dev/photos/uploadFile';
 import type { ReviewDecision } from '../../../domain/kyc/decisionSchemas';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { APPROVAL, REJECTION } from './kycRequests';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let staff: TestUser;
 let userId: string;
 let submissionId: string;
@@ -27,12 +25,9 @@ function decideSubmission(decision: ReviewDecision, id = submissionId) {
 }
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   staff = await exchange.createUser({ role: 'staff' });
   ({ id: submissionId, userId } = await createApplication());
 });
-
-afterEach(() => exchange.stop());
 
 describe('the queue', () => {
   it('lists the oldest pending submission first, with its customer', async () => {

@@ -1,20 +1,15 @@
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { uploadPhoto } from '../../support/uploadPhoto';
 import { REJECTION, createKycRequest, submitKyc } from './kycRequests';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser({ kycState: 'none' });
 });
-
-afterEach(() => exchange.stop());
 
 const readUser = () => exchange.readDocument('users', user.userId);
 

@@ -1,16 +1,8 @@
 import { eraseLeagueAliases } from '../../../functions/src/league/eraseLeagueAliases';
-import {
-  startLeagueExchange,
-  type LeagueExchange,
-} from './startLeagueExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startLeagueExchange } from './startLeagueExchange';
 
-let exchange: LeagueExchange;
-
-beforeEach(async () => {
-  exchange = await startLeagueExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startLeagueExchange);
 
 it('removes the alias from the entry', async () => {
   const user = await exchange.createEntrant('moonrun');

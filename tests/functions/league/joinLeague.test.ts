@@ -1,16 +1,7 @@
-import {
-  SEASON,
-  startLeagueExchange,
-  type LeagueExchange,
-} from './startLeagueExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { SEASON, startLeagueExchange } from './startLeagueExchange';
 
-let exchange: LeagueExchange;
-
-beforeEach(async () => {
-  exchange = await startLeagueExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startLeagueExchange);
 
 const REQUEST = {
   idempotencyKey: 'join-key-1',

@@ -1,20 +1,11 @@
 import { addCompletedDeposit } from '../../../dev/league/completedDeposits';
 import { MINUTE_MS } from '../../../domain/time/duration';
 import { refreshLeague } from '../../../functions/src/league/refreshLeague';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
-import {
-  SEASON,
-  startLeagueExchange,
-  type LeagueExchange,
-} from './startLeagueExchange';
+import { SEASON, startLeagueExchange } from './startLeagueExchange';
 
-let exchange: LeagueExchange;
-
-beforeEach(async () => {
-  exchange = await startLeagueExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startLeagueExchange);
 
 function depositKrw({ userId }: TestUser, amount: string) {
   return addCompletedDeposit(exchange.dependencies, {

@@ -11,19 +11,10 @@ import {
   acquireLease,
   writeUnderLease,
 } from '../../../functions/src/league/refreshLease';
-import {
-  SEASON,
-  startLeagueExchange,
-  type LeagueExchange,
-} from './startLeagueExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { SEASON, startLeagueExchange } from './startLeagueExchange';
 
-let exchange: LeagueExchange;
-
-beforeEach(async () => {
-  exchange = await startLeagueExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startLeagueExchange);
 
 /** Starts the next hour's refresh and leaves it unfinished. */
 async function startRefresh() {

@@ -1,19 +1,16 @@
 import { addCompletedDeposit } from '../../../dev/league/completedDeposits';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
-import {
-  startLeagueExchange,
-  type LeagueExchange,
-} from './startLeagueExchange';
+import { startLeagueExchange } from './startLeagueExchange';
 
 type Entrant = TestUser & { entryId: string };
 
-let exchange: LeagueExchange;
+const exchange = setUpHostedExchange(startLeagueExchange);
 let staff: TestUser;
 let toppedUpEntrant: Entrant;
 let otherEntrant: Entrant;
 
 beforeEach(async () => {
-  exchange = await startLeagueExchange();
   staff = await exchange.createUser({ role: 'staff' });
   otherEntrant = await exchange.createEntrant('other', { BTC: '0.01' });
   toppedUpEntrant = await exchange.createEntrant('topped', { KRW: '100000' });
@@ -26,8 +23,6 @@ beforeEach(async () => {
   await exchange.setBtcPrice('101000000');
   await exchange.runNextRefresh();
 });
-
-afterEach(() => exchange.stop());
 
 function reviewEntry(
   { entryId }: Entrant,

@@ -1,9 +1,6 @@
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
-import {
-  SEASON,
-  startLeagueExchange,
-  type LeagueExchange,
-} from './startLeagueExchange';
+import { SEASON, startLeagueExchange } from './startLeagueExchange';
 
 const SECOND_SEASON = {
   number: 2,
@@ -11,15 +8,12 @@ const SECOND_SEASON = {
   lastDate: '2027-06-30',
 };
 
-let exchange: LeagueExchange;
+const exchange = setUpHostedExchange(startLeagueExchange);
 let staff: TestUser;
 
 beforeEach(async () => {
-  exchange = await startLeagueExchange();
   staff = await exchange.createUser({ role: 'staff' });
 });
-
-afterEach(() => exchange.stop());
 
 it('schedules a season between two KST midnights', async () => {
   expect(await staff.call('saveLeagueSeason', SECOND_SEASON)).toMatchObject({

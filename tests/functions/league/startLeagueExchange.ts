@@ -12,8 +12,6 @@ export const SEASON = createSeason(
   0,
 );
 
-export type LeagueExchange = Awaited<ReturnType<typeof startLeagueExchange>>;
-
 /** Starts at 09:10 KST in an active season, refreshed with BTC at 100,000,000. */
 export async function startLeagueExchange() {
   const exchange = await startHostedExchange();

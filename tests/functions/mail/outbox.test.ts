@@ -2,23 +2,20 @@ import { MINUTE_MS } from '../../../domain/time/duration';
 import { runTransaction } from '../../../functions/src/core/transaction';
 import { deliverDueMail } from '../../../functions/src/mail/deliverMail';
 import { enqueueMail } from '../../../functions/src/mail/enqueueMail';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 
 const MAIL = { to: 'user@example.com', subject: 'Subject', text: 'Text' };
 
 const sendMail = jest.fn();
 const logger = { warn: jest.fn(), error: jest.fn() };
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(() =>
+  startHostedExchange({ mailTransport: { sendMail }, logger }),
+);
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.resetAllMocks();
-  exchange = await startHostedExchange({ mailTransport: { sendMail }, logger });
 });
-
-afterEach(() => exchange.stop());
 
 function storeMail(attemptCount = 0) {
   return exchange.setDocument('mailOutbox', {

@@ -5,18 +5,10 @@ import { seedMarketHistory } from '../../../dev/marketData/seedMarketHistory';
 import { sumAmounts } from '../../../domain/money/decimal';
 import { advanceQuietMarkets } from '../../../functions/src/marketData/advanceQuietMarkets';
 import { recordTrades, type TradeTuple } from '../../support/recordTrades';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 
-let exchange: HostedExchange;
-
-beforeEach(async () => {
-  exchange = await startHostedExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startHostedExchange);
 
 async function recordTradesAt(time: string, ...trades: TradeTuple[]) {
   exchange.clock.setTime(Date.parse(time));

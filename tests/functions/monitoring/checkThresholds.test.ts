@@ -2,18 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { readDepositRoute } from '../../../dev/transfers/depositEvents';
 import { seedCustody } from '../../../dev/transfers/seedCustody';
 import { checkThresholds } from '../../../functions/src/monitoring/checkThresholds';
-import {
-  startTransferExchange,
-  type TransferExchange,
-} from '../transfers/transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startTransferExchange } from '../transfers/transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeEach(async () => {
-  exchange = await startTransferExchange(20);
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(() => startTransferExchange(20));
 
 async function runChecks() {
   await checkThresholds(exchange.dependencies);

@@ -5,19 +5,13 @@ import { createEmptyBalance } from '../../../domain/ledger/accounts';
 import { getDocumentRef } from '../../../functions/src/core/firestore';
 import { reconcileBalances } from '../../../functions/src/monitoring/reconcileBalances';
 import { placeOrder } from '../../support/orderCommands';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import {
   requestWithdrawal,
   startTransferExchange,
-  type TransferExchange,
 } from '../transfers/transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeEach(async () => {
-  exchange = await startTransferExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startTransferExchange);
 
 const createFundedUser = () =>
   exchange.createUser({ balances: { KRW: '100000000', BTC: '1' } });

@@ -2,21 +2,16 @@ import { DAY_MS } from '../../../domain/time/duration';
 import { runTransaction } from '../../../functions/src/core/transaction';
 import { addNotification } from '../../../functions/src/notifications/addNotification';
 import { deleteExpiredNotifications } from '../../../functions/src/notifications/deleteExpiredNotifications';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 function addFill(orderId: string, filledQty = '0.01') {
   return runTransaction(exchange.dependencies, scope =>

@@ -2,22 +2,17 @@ import { writePhotoFile } from '../../../dev/photos/photoFiles';
 import { runTransaction } from '../../../functions/src/core/transaction';
 import { preparePhotoAcceptance } from '../../../functions/src/photos/acceptPhoto';
 import { deleteUnusedPhotos } from '../../../functions/src/photos/deleteUnusedPhotos';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { requestPhotoUpload, uploadPhoto } from '../../support/uploadPhoto';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser({ kycState: 'none' });
 });
-
-afterEach(() => exchange.stop());
 
 function acceptSelfie(photoRef: string) {
   return runTransaction(exchange.dependencies, async scope => {

@@ -1,20 +1,15 @@
 import { SPECIMEN_JPEGS, uploadFile } from '../../../dev/photos/uploadFile';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { requestPhotoUpload } from '../../support/uploadPhoto';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser({ kycState: 'none' });
 });
-
-afterEach(() => exchange.stop());
 
 describe('an upload URL', () => {
   it.each([

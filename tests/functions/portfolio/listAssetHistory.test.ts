@@ -1,17 +1,9 @@
 import { fundAccount } from '../../../dev/accounts/fundAccount';
 import { placeOrder } from '../../support/orderCommands';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 
-let exchange: HostedExchange;
-
-beforeEach(async () => {
-  exchange = await startHostedExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startHostedExchange);
 
 /** The buyer takes 0.01 BTC at 95,000,000 from the seller's resting order. */
 async function arrangeTrade() {

@@ -2,19 +2,14 @@ import { createAccount } from '../../../dev/accounts/createAccount';
 import { HOUR_MS } from '../../../domain/time/duration';
 import { recordPortfolioValues } from '../../../functions/src/portfolio/recordPortfolioValues';
 import { recordTrades } from '../../support/recordTrades';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   exchange.clock.setTime(Date.parse('2027-03-02T10:00:00+09:00'));
 });
-
-afterEach(() => exchange.stop());
 
 async function readHourlyValues({ userId }: { userId: string }) {
   const history = await exchange.readDocument('portfolioHistories', userId);

@@ -4,23 +4,18 @@ import {
 } from '../../../functions/src/priceAlerts/firePriceAlerts';
 import { createPriceAlert } from '../../support/createPriceAlert';
 import { recordTrades } from '../../support/recordTrades';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { copyPriceAlert } from './copyPriceAlert';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
   await recordBatch('100');
 });
-
-afterEach(() => exchange.stop());
 
 function recordBatch(...prices: string[]) {
   return recordTrades(

@@ -1,25 +1,20 @@
 import { createPriceAlert } from '../../support/createPriceAlert';
 import { recordTrades } from '../../support/recordTrades';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { copyPriceAlert } from './copyPriceAlert';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange, { scope: 'file' });
 let user: TestUser;
 
 beforeAll(async () => {
-  exchange = await startHostedExchange();
   await recordTrades(exchange, [['100', '1']]);
 });
 
 beforeEach(async () => {
   user = await exchange.createUser();
 });
-
-afterAll(() => exchange.stop());
 
 function readUserAlerts() {
   return exchange.readDocuments('priceAlerts', ['userId', '==', user.userId]);

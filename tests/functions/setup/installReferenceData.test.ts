@@ -1,12 +1,10 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { clearFirestore } from '../../support/clearFirestore';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 
 const runScript = (...options: string[]) =>
   promisify(execFile)('tsx', ['scripts/installReferenceData.ts', ...options]);
@@ -16,12 +14,6 @@ const installInProject = () =>
     `--project=${exchange.projectId}`,
     '--support-email=support@example.com',
   );
-
-beforeEach(async () => {
-  exchange = await startHostedExchange();
-});
-
-afterEach(() => exchange.stop());
 
 it('gives an empty project its markets and support address', async () => {
   await clearFirestore(exchange.projectId);

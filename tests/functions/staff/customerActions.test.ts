@@ -1,7 +1,5 @@
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 
 const ACTION_NAMES = [
@@ -11,17 +9,14 @@ const ACTION_NAMES = [
   'recoverCustomerSignIn',
 ] as const;
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let staff: TestUser;
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   staff = await exchange.createUser({ role: 'staff' });
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 function runAction(
   name: (typeof ACTION_NAMES)[number],

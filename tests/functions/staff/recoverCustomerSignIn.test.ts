@@ -1,21 +1,16 @@
 import { issueMfaCode } from '../../../dev/accounts/issueMfaCode';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let staff: TestUser;
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   staff = await exchange.createUser({ role: 'staff' });
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 function recoverSignIn() {
   return staff.call('recoverCustomerSignIn', {

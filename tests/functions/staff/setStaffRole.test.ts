@@ -1,16 +1,8 @@
 import { setStaffRole } from '../../../functions/src/staff/setStaffRole';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 
-let exchange: HostedExchange;
-
-beforeEach(async () => {
-  exchange = await startHostedExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startHostedExchange);
 
 it('lets the account call staff functions', async () => {
   const user = await exchange.createUser();

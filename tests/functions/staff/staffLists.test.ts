@@ -1,17 +1,14 @@
 import { createKycSubmission } from '../../../dev/kyc/createKycSubmission';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange, { scope: 'file' });
 let staff: TestUser;
 let user: TestUser;
 
 // No test changes this data.
 beforeAll(async () => {
-  exchange = await startHostedExchange();
   staff = await exchange.createUser({ role: 'staff' });
   user = await exchange.createUser({ legalName: '견본 고객', frozenAt: 1 });
   await createKycSubmission(exchange.dependencies, user.userId);
@@ -30,8 +27,6 @@ beforeAll(async () => {
     ),
   );
 });
-
-afterAll(() => exchange.stop());
 
 describe('listCustomers', () => {
   async function findUserIds(search: string) {

@@ -2,30 +2,27 @@ import { createTransport } from 'nodemailer';
 import { startSmtpServer } from '../../../dev/mail/startSmtpServer';
 import { MINUTE_MS } from '../../../domain/time/duration';
 import { deliverDueMail } from '../../../functions/src/mail/deliverMail';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { sendEnquiry } from '../../support/sendEnquiry';
 
 let smtpServer: Awaited<ReturnType<typeof startSmtpServer>>;
-let exchange: HostedExchange;
 let user: TestUser;
 
-beforeEach(async () => {
+const exchange = setUpHostedExchange(async () => {
   smtpServer = await startSmtpServer();
-  exchange = await startHostedExchange({
+  return startHostedExchange({
     mailTransport: createTransport(smtpServer.url),
     logger: { warn: jest.fn(), error: console.error },
   });
+});
+
+beforeEach(async () => {
   user = await exchange.createUser();
 });
 
-afterEach(async () => {
-  await exchange.stop();
-  await smtpServer.stop();
-});
+afterEach(() => smtpServer.stop());
 
 async function deliverMailOverSmtp() {
   await deliverDueMail(exchange.dependencies);

@@ -1,24 +1,19 @@
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { uploadPhoto } from '../../support/uploadPhoto';
 import { sendEnquiry } from '../../support/sendEnquiry';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let staff: TestUser;
 let user: TestUser;
 let enquiryId: string;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   staff = await exchange.createUser({ role: 'staff' });
   user = await exchange.createUser();
   enquiryId = (await sendEnquiry(user)).id;
 });
-
-afterEach(() => exchange.stop());
 
 const answerEnquiry = (reply = 'It is credited now.') =>
   staff.call('answerEnquiry', { enquiryId, reply });

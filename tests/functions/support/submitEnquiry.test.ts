@@ -1,21 +1,16 @@
 import { DAY_MS } from '../../../domain/time/duration';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { uploadPhoto } from '../../support/uploadPhoto';
 import { sendEnquiry } from '../../support/sendEnquiry';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 it('stores an enquiry as open', async () => {
   await sendEnquiry(user, { subject: ' Missing deposit ' });

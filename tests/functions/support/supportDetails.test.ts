@@ -1,19 +1,14 @@
 import { installSupportContacts } from '../../../functions/src/setup/installReferenceData';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let staff: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   staff = await exchange.createUser({ role: 'staff' });
 });
-
-afterEach(() => exchange.stop());
 
 describe('setHoliday', () => {
   beforeEach(() =>

@@ -3,10 +3,8 @@ import {
   createPlaceCommand,
   placeOrder,
 } from '../../support/orderCommands';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 
 const UNKNOWN_CANCEL = createCancelCommand({
@@ -14,18 +12,12 @@ const UNKNOWN_CANCEL = createCancelCommand({
   marketId: 'btc_krw',
 });
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange, { scope: 'file' });
 let user: TestUser;
-
-beforeAll(async () => {
-  exchange = await startHostedExchange();
-});
 
 beforeEach(async () => {
   user = await exchange.createUser({ balances: { KRW: '10000000' } });
 });
-
-afterAll(() => exchange.stop());
 
 function sendUnknownCancels(count: number) {
   return user.call('executeOrderCommands', {

@@ -2,6 +2,7 @@ import type { AccountOptions } from '../../../dev/accounts/createAccount';
 import { placeUserOrders } from '../../../dev/trading/commitUserCommands';
 import type { Order, OrderTerms } from '../../../domain/trading/types';
 import { DEFAULT_TERMS } from '../../support/orderCommands';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import {
   startHostedExchange,
   type HostedExchange,
@@ -13,10 +14,7 @@ import { readStoredRecords } from '../../support/trading/tradingRecords';
 export let exchange: HostedExchange;
 
 export function setUpExchange(): void {
-  beforeEach(async () => {
-    exchange = await startHostedExchange();
-  });
-  afterEach(() => exchange.stop());
+  exchange = setUpHostedExchange(startHostedExchange);
 }
 
 export function createTrader(options: AccountOptions = {}) {

@@ -4,20 +4,13 @@ import {
   runTransaction,
   setDocument,
 } from '../../../functions/src/core/transaction';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
-import {
-  BTC_ADDRESS,
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { BTC_ADDRESS, startTransferExchange } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 function addEntry(user: TestUser, fields: object = {}) {
   return user.call('addAddressBookEntry', {

@@ -1,18 +1,9 @@
 import { generateAddress } from '../../../dev/addresses/generateAddress';
 import { readDepositRoute } from '../../../dev/transfers/depositEvents';
-import {
-  BTC_ADDRESS,
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { BTC_ADDRESS, startTransferExchange } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeEach(async () => {
-  exchange = await startTransferExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startTransferExchange);
 
 function importAddresses(...addresses: string[]) {
   return exchange.staff.call('importPoolAddresses', {

@@ -4,18 +4,12 @@ import {
   readDepositRoute,
 } from '../../../dev/transfers/depositEvents';
 import { postTransferEvent } from '../../../dev/transfers/postTransferEvent';
-import {
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startTransferExchange } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 it('credits won from the verified account', async () => {
   const user = await exchange.createUser();

@@ -2,18 +2,12 @@ import fc from 'fast-check';
 import { createCoinDepositEvent } from '../../../dev/transfers/depositEvents';
 import { postTransferEvent } from '../../../dev/transfers/postTransferEvent';
 import type { AccountOptions } from '../../../dev/accounts/createAccount';
-import {
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startTransferExchange } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(40);
+const exchange = setUpHostedExchange(() => startTransferExchange(40), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 async function prepareDeposit(
   symbol: string,

@@ -1,16 +1,9 @@
-import {
-  collectOutcomes,
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { collectOutcomes, startTransferExchange } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(1);
+const exchange = setUpHostedExchange(() => startTransferExchange(1), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 async function getInstructionsOfNewUser(symbol: string) {
   const user = await exchange.createUser();

@@ -6,20 +6,14 @@ import {
 } from '../../../dev/transfers/depositEvents';
 import { postTransferEvent } from '../../../dev/transfers/postTransferEvent';
 import type { DepositReport } from '../../../domain/transfers/depositReport';
-import {
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startTransferExchange } from './transferFixtures';
 
 const RETURN_ADDRESS = generateAddress('xrpl', 'sender');
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 function proposeCredit({ userId }: { userId: string }, deposit: DepositReport) {
   return exchange.staff.call('proposeDepositCredit', {

@@ -4,20 +4,14 @@ import { promisify } from 'node:util';
 import { createBankDepositEvent } from '../../../dev/transfers/depositEvents';
 import { postTransferEvent } from '../../../dev/transfers/postTransferEvent';
 import { signEvent } from '../../../functions/src/transfers/events/eventSignature';
-import {
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startTransferExchange } from './transferFixtures';
 
 const BODY = JSON.stringify({ type: 'payout_poll', symbols: ['BTC'] });
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 async function postSignedBody({
   secret = exchange.dependencies.settings.transferEventSecret,

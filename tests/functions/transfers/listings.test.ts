@@ -1,18 +1,9 @@
 import { postTransferEvent } from '../../../dev/transfers/postTransferEvent';
 import { placeOrder } from '../../support/orderCommands';
-import {
-  requestWithdrawal,
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { requestWithdrawal, startTransferExchange } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeEach(async () => {
-  exchange = await startTransferExchange();
-});
-
-afterEach(() => exchange.stop());
+const exchange = setUpHostedExchange(startTransferExchange);
 
 const createFundedUser = () =>
   exchange.createUser({ balances: { KRW: '1000000' } });

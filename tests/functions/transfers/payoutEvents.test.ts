@@ -1,17 +1,10 @@
 import { postTransferEvent } from '../../../dev/transfers/postTransferEvent';
-import {
-  requestWithdrawal,
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { requestWithdrawal, startTransferExchange } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 async function createQueuedPayout() {
   const user = await exchange.createUser({ balances: { KRW: '1000000' } });

@@ -1,6 +1,7 @@
 import { generateAddress } from '../../../dev/addresses/generateAddress';
 import { readDepositRoute } from '../../../dev/transfers/depositEvents';
 import { placeOrder } from '../../support/orderCommands';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import {
   BTC_ADDRESS,
   BTC_WITHDRAWAL,
@@ -8,16 +9,11 @@ import {
   createWithdrawalRequest,
   requestWithdrawal,
   startTransferExchange,
-  type TransferExchange,
 } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 const createFundedUser = () =>
   exchange.createUser({ balances: { KRW: '1000000', BTC: '1', XRP: '100' } });

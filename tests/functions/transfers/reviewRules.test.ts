@@ -3,12 +3,12 @@ import { createBankDepositEvent } from '../../../dev/transfers/depositEvents';
 import { postTransferEvent } from '../../../dev/transfers/postTransferEvent';
 import { sendPayout } from '../../../dev/transfers/simulatedCustodian';
 import type { RequestOf } from '../../../domain/contract';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import {
   BTC_WITHDRAWAL,
   requestWithdrawal,
   startTransferExchange,
-  type TransferExchange,
 } from './transferFixtures';
 
 const HOUR_MS = 3_600_000;
@@ -22,13 +22,9 @@ const XRP_WITHDRAWAL = {
 
 type Withdrawal = RequestOf<'quoteWithdrawal'> & { quotedFee?: string };
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 const createFundedUser = () =>
   exchange.createUser({ balances: { KRW: '50000000', BTC: '1', XRP: '100' } });

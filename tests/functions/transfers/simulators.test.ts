@@ -1,18 +1,11 @@
 import { sendSimulatedDeposit } from '../../../dev/transfers/sendSimulatedDeposit';
 import { runSimulatorStep } from '../../../dev/transfers/startTransferSimulators';
-import {
-  requestWithdrawal,
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { requestWithdrawal, startTransferExchange } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 it.each([
   ['KRW', 'correct', 'completed'],

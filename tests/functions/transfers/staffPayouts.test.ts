@@ -1,19 +1,15 @@
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import {
   BTC_WITHDRAWAL,
   TX_HASH,
   collectOutcomes,
   requestWithdrawal,
   startTransferExchange,
-  type TransferExchange,
 } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 async function createQueuedPayout() {
   const user = await exchange.createUser({

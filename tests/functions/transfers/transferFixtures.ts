@@ -29,10 +29,6 @@ const KRW_WITHDRAWAL = {
   quotedFee: '1000',
 };
 
-export type TransferExchange = Awaited<
-  ReturnType<typeof startTransferExchange>
->;
-
 /** Has address pools, two staff members, and BTC at 100,000,000 KRW. */
 export async function startTransferExchange(addressCount = 3) {
   const exchange = await startHostedExchange();

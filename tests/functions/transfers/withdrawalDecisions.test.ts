@@ -1,18 +1,14 @@
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import {
   BTC_WITHDRAWAL,
   collectOutcomes,
   requestWithdrawal,
   startTransferExchange,
-  type TransferExchange,
 } from './transferFixtures';
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 async function createReviewedWithdrawal(role?: 'staff') {
   const user = await exchange.createUser({ role, balances: { BTC: '1' } });

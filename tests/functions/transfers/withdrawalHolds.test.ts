@@ -1,20 +1,13 @@
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import { resetPasswordInAuth } from '../auth/authFixtures';
-import {
-  requestWithdrawal,
-  startTransferExchange,
-  type TransferExchange,
-} from './transferFixtures';
+import { requestWithdrawal, startTransferExchange } from './transferFixtures';
 
 const DAY_MS = 86_400_000;
 const balances = { KRW: '1000000' };
 
-let exchange: TransferExchange;
-
-beforeAll(async () => {
-  exchange = await startTransferExchange(20);
+const exchange = setUpHostedExchange(() => startTransferExchange(20), {
+  scope: 'file',
 });
-
-afterAll(() => exchange.stop());
 
 describe.each([
   ['passwordChangedAt', 'password_changed'],
