@@ -38,20 +38,31 @@ export interface SequenceRange {
   end: number;
 }
 
-/** The entries that changed a balance's total, newest first. */
-export function queryBalanceChanges(
-  balanceId: string,
+/**
+ * The entries that changed the total of any of the balances, newest first.
+ * Takes at most `MAX_IN_FILTER_VALUES` ids.
+ */
+export function queryChangesOfBalances(
+  balanceIds: string[],
   { start, end }: SequenceRange,
   limit: number,
 ): QuerySpec<'ledgerEntries'> {
   return {
     collection: 'ledgerEntries',
     filters: [
-      ['changedTotalBalanceIds', 'array-contains', balanceId],
+      ['changedTotalBalanceIds', 'array-contains-any', balanceIds],
       ['sequence', '>=', start],
       ['sequence', '<', end],
     ],
     orderBy: [['sequence', 'desc']],
     limit,
   };
+}
+
+export function queryBalanceChanges(
+  balanceId: string,
+  range: SequenceRange,
+  limit: number,
+): QuerySpec<'ledgerEntries'> {
+  return queryChangesOfBalances([balanceId], range, limit);
 }

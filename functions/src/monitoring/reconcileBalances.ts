@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../../domain/core/splitIntoChunks';
 import { LAST_RUN_ID } from '../../../domain/monitoring/contract';
 import {
   queryBalancesAfter,
@@ -60,15 +61,9 @@ async function findAllMismatches(
   userIds: string[],
 ): Promise<Mismatch[]> {
   const mismatches: Mismatch[] = [];
-  for (
-    let start = 0;
-    start < userIds.length;
-    start += CONCURRENT_ACCOUNT_COUNT
-  ) {
+  for (const chunk of splitIntoChunks(userIds, CONCURRENT_ACCOUNT_COUNT)) {
     const results = await Promise.all(
-      userIds
-        .slice(start, start + CONCURRENT_ACCOUNT_COUNT)
-        .map(userId => reconcileAccount(dependencies, userId)),
+      chunk.map(userId => reconcileAccount(dependencies, userId)),
     );
     mismatches.push(...results.flat());
   }

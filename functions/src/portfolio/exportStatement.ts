@@ -1,55 +1,40 @@
-import { getBalanceId } from '../../../domain/ledger/accounts';
 import { SEQUENCES_PER_MS } from '../../../domain/ledger/Ledger';
 import { queryUserBalances } from '../../../domain/ledger/queries';
-import {
-  Decimal,
-  sumAmounts,
-  type DecimalString,
-} from '../../../domain/money/decimal';
-import { getTotalAfter } from '../../../domain/portfolio/assetHistory';
-import {
-  queryBalanceChanges,
-  type SequenceRange,
-} from '../../../domain/portfolio/queries';
+import { Decimal, sumAmounts } from '../../../domain/money/decimal';
+import type { SequenceRange } from '../../../domain/portfolio/queries';
 import { summarizeAsset } from '../../../domain/portfolio/statement/assetSummary';
 import { formatStatementCsv } from '../../../domain/portfolio/statement/formatStatementCsv';
 import { DAY_MS } from '../../../domain/time/duration';
 import { getKstDayStart } from '../../../domain/time/kst';
 import { readQuery, type ReadScope } from '../core/firestore';
 import type { CallHandler } from '../core/serverArea';
-import { readStatementRows, type StatementScope } from './readStatementRows';
+import { readOpeningBalance } from './readOpeningBalance';
+import { readPeriodEntries } from './readPeriodEntries';
+import { readStatementRows } from './readStatementRows';
 
-/** Keeps the response below 1 MB, and the call within the app's timeout. */
-const MAX_TRADE_COUNT = 5000;
-
-async function readOpeningBalance(
-  scope: StatementScope,
-  symbol: string,
-): Promise<DecimalString> {
-  const key = { userId: scope.userId, symbol };
-  const [previousEntry] = await readQuery(
-    scope,
-    queryBalanceChanges(
-      getBalanceId(key),
-      { start: 0, end: scope.range.start },
-      1,
-    ),
-  );
-  return previousEntry ? getTotalAfter(previousEntry, key) : '0';
-}
+/** Keeps the response near 1 MB, and the call within the app's timeout. */
+const MAX_ENTRY_COUNT = 5000;
 
 async function readStatement(
-  readScope: ReadScope,
+  scope: ReadScope,
   userId: string,
   range: SequenceRange,
 ) {
-  const balances = await readQuery(readScope, queryUserBalances(userId));
-  const symbols = balances.map(balance => balance.symbol);
-  const scope = { ...readScope, userId, symbols, range };
-  const rows = await readStatementRows(scope, MAX_TRADE_COUNT);
+  const balances = await readQuery(scope, queryUserBalances(userId));
+  const entries = await readPeriodEntries(
+    scope,
+    balances,
+    range,
+    MAX_ENTRY_COUNT,
+  );
+  const rows = await readStatementRows(scope, userId, entries);
   const summaries = await Promise.all(
-    symbols.map(async symbol =>
-      summarizeAsset(symbol, await readOpeningBalance(scope, symbol), rows),
+    balances.map(async balance =>
+      summarizeAsset(
+        balance.symbol,
+        await readOpeningBalance(scope, balance, range, entries),
+        rows,
+      ),
     ),
   );
   return { rows, summaries };

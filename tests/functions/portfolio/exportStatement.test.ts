@@ -3,10 +3,8 @@ import { fundAccount } from '../../../dev/accounts/fundAccount';
 import { generateAddress } from '../../../dev/addresses/generateAddress';
 import { sendPayout } from '../../../dev/transfers/simulatedCustodian';
 import { placeOrder } from '../../support/orderCommands';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import { submitWithdrawal } from '../../support/submitWithdrawal';
 import type { TestSession } from '../../support/TestExchange';
 
@@ -17,14 +15,11 @@ const MARCH_2 = {
   language: 'en',
 } as const;
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   exchange.clock.setTime(Date.parse('2047-03-02T10:00:00+09:00'));
 });
-
-afterEach(() => exchange.stop());
 
 async function readStatement(user: TestSession) {
   const { csv } = await user.call('exportStatement', MARCH_2);
@@ -129,6 +124,42 @@ it('cuts the period at midnight in Korea', async () => {
   expect(totals).toMatchObject([
     { 'Opening balance': '1', 'Closing balance': '321' },
   ]);
+});
+
+describe('an asset that did not change in the period', () => {
+  it('opens and closes at the balance that it still has', async () => {
+    const user = await exchange.createUser();
+    await depositWonAt(user.userId, '2047-03-01T12:00:00', '700');
+
+    const { totals } = await readStatement(user);
+
+    expect(totals).toMatchObject([
+      { 'Opening balance': '700', 'Closing balance': '700' },
+    ]);
+  });
+
+  it('leaves a later deposit out of its balance', async () => {
+    const user = await exchange.createUser();
+    await depositWonAt(user.userId, '2047-03-01T12:00:00', '700');
+    await depositWonAt(user.userId, '2047-03-03T00:00:00', '4000');
+
+    const { totals } = await readStatement(user);
+
+    expect(totals).toMatchObject([
+      { 'Opening balance': '700', 'Closing balance': '700' },
+    ]);
+  });
+
+  it('is zero if its first deposit came later', async () => {
+    const user = await exchange.createUser();
+    await depositWonAt(user.userId, '2047-03-03T00:00:00', '4000');
+
+    const { totals } = await readStatement(user);
+
+    expect(totals).toMatchObject([
+      { 'Opening balance': '0', 'Closing balance': '0' },
+    ]);
+  });
 });
 
 it('leaves out a withdrawal that has not been sent', async () => {

@@ -1,0 +1,5 @@
+export function indexById<Document extends { id: string }>(
+  documents: readonly Document[],
+): Map<string, Document> {
+  return new Map(documents.map(document => [document.id, document]));
+}
