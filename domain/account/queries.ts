@@ -1,6 +1,7 @@
 import type { CollectionName, DocumentOf } from '../contract';
 import type { QuerySpec } from '../core/query';
 import type { EpochMs } from '../time/duration';
+import type { TransferState } from '../transfers/types';
 
 /** The collections whose documents each belong to one user. */
 export type UserCollection = {
@@ -14,6 +15,39 @@ export function queryUserRecords(
   userId: string,
 ): QuerySpec<UserCollection> {
   return { collection, filters: [['userId', '==', userId]] };
+}
+
+/**
+ * Takes at most `MAX_IN_FILTER_VALUES` ids. The sort order lets it share the
+ * index of `queryOpenOrders`.
+ */
+export function queryOpenOrdersOfUsers(userIds: string[]): QuerySpec<'orders'> {
+  return {
+    collection: 'orders',
+    filters: [
+      ['userId', 'in', userIds],
+      ['isOpen', '==', true],
+    ],
+    orderBy: [['createdAt', 'desc']],
+  };
+}
+
+/**
+ * Takes one state, because `MAX_IN_FILTER_VALUES` limits the product of the
+ * lengths of a query's `in` filters.
+ */
+export function queryTransfersOfUsers(
+  userIds: string[],
+  state: TransferState,
+): QuerySpec<'transfers'> {
+  return {
+    collection: 'transfers',
+    filters: [
+      ['userId', 'in', userIds],
+      ['state', '==', state],
+    ],
+    orderBy: [['createdAt', 'desc']],
+  };
 }
 
 export function queryExpiredArchive(

@@ -1,5 +1,6 @@
 import { queryUserRecords } from '../../../domain/account/queries';
 import { RefusalError } from '../../../domain/core/RefusalError';
+import { splitIntoChunks } from '../../../domain/core/splitIntoChunks';
 import { prepareSecurityMail } from '../auth/securityMail';
 import { prepareSessionRevocation } from '../auth/sessionRevocation';
 import type { ServerDependencies } from '../core/dependencies';
@@ -14,6 +15,9 @@ import { eraseLeagueAliases } from '../league/eraseLeagueAliases';
 import { ARCHIVE_PAGE_SIZE, archiveRecord } from './archive';
 import { CLOSURE_POLICY, type ClosureRule } from './closurePolicy';
 import { assertNoDeletionObstacle } from './deletionObstacles';
+
+/** One query feeds ten concurrent transactions. */
+const QUERY_PAGE_SIZE = 10 * ARCHIVE_PAGE_SIZE;
 
 /** After this commits, the user can no longer cancel the request. */
 async function startClosure(scope: TransactionScope, userId: string) {
@@ -32,16 +36,20 @@ async function applyClosureRule(
   userId: string,
   { collection, archiveAs }: ClosureRule,
 ) {
-  const query = queryUserRecords(collection, userId);
-  for await (const page of readPages(dependencies, query, ARCHIVE_PAGE_SIZE)) {
-    await runTransaction(dependencies, scope => {
-      for (const record of page) {
+  const removeRecords = (records: { id: string }[]) =>
+    runTransaction(dependencies, scope => {
+      for (const record of records) {
         if (archiveAs) {
           archiveRecord(scope, archiveAs, { userId, collection, record });
         }
         deleteDocument(scope, collection, record.id);
       }
     });
+  const query = queryUserRecords(collection, userId);
+  for await (const page of readPages(dependencies, query, QUERY_PAGE_SIZE)) {
+    await Promise.all(
+      splitIntoChunks(page, ARCHIVE_PAGE_SIZE).map(removeRecords),
+    );
   }
 }
 
@@ -81,9 +89,9 @@ export async function closeAccount(
     await dependencies.auth.deleteUser(userId);
   }
   await eraseLeagueAliases(dependencies, userId);
-  for (const rule of CLOSURE_POLICY) {
-    await applyClosureRule(dependencies, userId, rule);
-  }
+  await Promise.all(
+    CLOSURE_POLICY.map(rule => applyClosureRule(dependencies, userId, rule)),
+  );
   await runTransaction(dependencies, async scope => {
     await finishClosure(scope, userId);
     recordClosure(scope);

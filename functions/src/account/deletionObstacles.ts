@@ -2,35 +2,63 @@ import {
   isDustBalance,
   listObstacleTypes,
 } from '../../../domain/account/deletionObstacles';
+import {
+  queryOpenOrdersOfUsers,
+  queryTransfersOfUsers,
+} from '../../../domain/account/queries';
 import type {
   DeletionObstacles,
   RemainingBalance,
 } from '../../../domain/account/types';
 import { RefusalError } from '../../../domain/core/RefusalError';
 import { getBalanceTotal } from '../../../domain/ledger/accounts';
-import { queryUserBalances } from '../../../domain/ledger/queries';
+import { queryBalancesOfUsers } from '../../../domain/ledger/queries';
 import type { Balance } from '../../../domain/ledger/types';
 import { getMarketId } from '../../../domain/reference/marketId';
-import { queryOpenOrders } from '../../../domain/trading/queries';
-import { queryPendingTransfers } from '../../../domain/transfers/queries';
-import {
-  readDocument,
-  readQuery,
-  requireDocument,
-  type ReadScope,
-} from '../core/firestore';
+import { PENDING_TRANSFER_STATES } from '../../../domain/transfers/transferState';
+import { readQuery, type ReadScope } from '../core/firestore';
+import { readDocumentGroups } from '../core/readDocumentGroups';
 
-async function classifyBalance(
-  { firestore }: ReadScope,
-  balance: Balance,
-): Promise<RemainingBalance> {
-  const { symbol } = balance;
-  // Read outside any transaction: a lock on a ticker would delay trading.
-  const [asset, market, ticker] = await Promise.all([
-    requireDocument({ firestore }, 'assets', symbol),
-    readDocument({ firestore }, 'markets', getMarketId(symbol)),
-    readDocument({ firestore }, 'tickers', getMarketId(symbol)),
+type ObstacleRecords = Awaited<ReturnType<typeof readObstacleRecords>>;
+
+/** Takes from 1 to `MAX_IN_FILTER_VALUES` ids. */
+export async function readObstacleRecords(scope: ReadScope, userIds: string[]) {
+  const [allBalances, openOrders, ...transfersByState] = await Promise.all([
+    readQuery(scope, queryBalancesOfUsers(userIds)),
+    readQuery(scope, queryOpenOrdersOfUsers(userIds)),
+    ...PENDING_TRANSFER_STATES.map(state =>
+      readQuery(scope, queryTransfersOfUsers(userIds, state)),
+    ),
   ]);
+  const balances = allBalances.filter(
+    balance => getBalanceTotal(balance) !== '0',
+  );
+  const symbols = balances.map(balance => balance.symbol);
+  const marketIds = symbols.map(getMarketId);
+  // Read outside any transaction: a lock on a ticker would delay trading.
+  const listings = await readDocumentGroups(
+    { firestore: scope.firestore },
+    { assets: symbols, markets: marketIds, tickers: marketIds },
+  );
+  return {
+    ...listings,
+    balances,
+    openOrders,
+    pendingTransfers: transfersByState.flat(),
+  };
+}
+
+function classifyBalance(
+  balance: Balance,
+  { assets, markets, tickers }: ObstacleRecords,
+): RemainingBalance {
+  const { symbol } = balance;
+  const asset = assets.find(({ id }) => id === symbol);
+  if (!asset) {
+    throw new Error(`A balance must have an asset: balanceId=${balance.id}`);
+  }
+  const market = markets.find(({ id }) => id === getMarketId(symbol));
+  const ticker = tickers.find(({ id }) => id === getMarketId(symbol));
   return {
     symbol,
     amount: getBalanceTotal(balance),
@@ -38,32 +66,26 @@ async function classifyBalance(
   };
 }
 
-export async function readRemainingBalances(
-  scope: ReadScope,
+export function findDeletionObstacles(
+  records: ObstacleRecords,
   userId: string,
-): Promise<RemainingBalance[]> {
-  const balances = await readQuery(scope, queryUserBalances(userId));
-  return Promise.all(
-    balances
-      .filter(balance => getBalanceTotal(balance) !== '0')
-      .map(balance => classifyBalance(scope, balance)),
-  );
+): DeletionObstacles {
+  const isOwned = (record: { userId: string }) => record.userId === userId;
+  return {
+    balances: records.balances
+      .filter(isOwned)
+      .map(balance => classifyBalance(balance, records)),
+    openOrderCount: records.openOrders.filter(isOwned).length,
+    pendingTransferCount: records.pendingTransfers.filter(isOwned).length,
+  };
 }
 
 export async function readDeletionObstacles(
   scope: ReadScope,
   userId: string,
 ): Promise<DeletionObstacles> {
-  const [balances, openOrders, pendingTransfers] = await Promise.all([
-    readRemainingBalances(scope, userId),
-    readQuery(scope, queryOpenOrders(userId)),
-    readQuery(scope, queryPendingTransfers(userId)),
-  ]);
-  return {
-    balances,
-    openOrderCount: openOrders.length,
-    pendingTransferCount: pendingTransfers.length,
-  };
+  const records = await readObstacleRecords(scope, [userId]);
+  return findDeletionObstacles(records, userId);
 }
 
 export async function assertNoDeletionObstacle(

@@ -12,7 +12,7 @@ import {
 import type { CallHandler } from '../core/serverArea';
 import { runTransaction } from '../core/transaction';
 import { commitLedger, openLedger } from '../ledger/ledgerStore';
-import { readRemainingBalances } from './deletionObstacles';
+import { readDeletionObstacles } from './deletionObstacles';
 
 interface Forfeiture {
   entryId: string;
@@ -43,8 +43,8 @@ async function assertBalancesAreDust(
   scope: ReadScope,
   { userId, balances }: Forfeiture,
 ): Promise<void> {
-  const remainingBalances = await readRemainingBalances(scope, userId);
-  const matchingDust = remainingBalances.filter(
+  const obstacles = await readDeletionObstacles(scope, userId);
+  const matchingDust = obstacles.balances.filter(
     ({ symbol, amount, isDust }) =>
       isDust &&
       balances.some(

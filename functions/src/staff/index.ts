@@ -26,5 +26,7 @@ export const staffArea: ServerArea<typeof staffContract> = {
     listAuditEntries,
   }),
   // Archiving a long trade history takes more than the default 60 s.
-  callableOptions: { closeCustomerAccount: { timeoutSeconds: 1800 } },
+  callableOptions: {
+    closeCustomerAccount: { memory: '1GiB', timeoutSeconds: 1800 },
+  },
 };

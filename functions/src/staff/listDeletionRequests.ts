@@ -1,5 +1,8 @@
 import { queryDeletionRequests } from '../../../domain/staff/queries';
-import { readDeletionObstacles } from '../account/deletionObstacles';
+import {
+  findDeletionObstacles,
+  readObstacleRecords,
+} from '../account/deletionObstacles';
 import type { CallHandler } from '../core/serverArea';
 import { readStaffPage } from './staffPage';
 
@@ -9,11 +12,14 @@ export const listDeletionRequests: CallHandler<'listDeletionRequests'> = async (
   context,
 ) => {
   const page = await readStaffPage(context, queryDeletionRequests(), cursor);
-  const items = await Promise.all(
-    page.items.map(async user => ({
-      ...user,
-      obstacles: await readDeletionObstacles(context, user.id),
-    })),
-  );
+  if (page.items.length === 0) {
+    return { items: [] };
+  }
+  const userIds = page.items.map(user => user.id);
+  const records = await readObstacleRecords(context, userIds);
+  const items = page.items.map(user => ({
+    ...user,
+    obstacles: findDeletionObstacles(records, user.id),
+  }));
   return { ...page, items };
 };

@@ -3,23 +3,18 @@ import { issueMfaCode } from '../../../dev/accounts/issueMfaCode';
 import { collectionDefinitions } from '../../../domain/contract';
 import { deleteExpiredArchive } from '../../../functions/src/account/archive';
 import { closeAccount } from '../../../functions/src/account/closeAccount';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { uploadPhoto } from '../../support/uploadPhoto';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   exchange.clock.setTime(Date.parse('2030-06-01T00:00:00Z'));
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 async function requestDeletion() {
   const mfaCode = await issueMfaCode(exchange.dependencies, user);
@@ -29,8 +24,8 @@ async function requestDeletion() {
 const closeUserAccount = () =>
   closeAccount(exchange.dependencies, user.userId, () => {});
 
-const getRecordRef = (collection: string, userId: string) =>
-  exchange.dependencies.firestore.collection(collection).doc(userId);
+const getRecordRef = (collection: string, id: string) =>
+  exchange.dependencies.firestore.collection(collection).doc(id);
 
 /** Stores a document that has only the fields which closure reads. */
 const storeRecord = (collection: string, userId = user.userId) =>
@@ -80,6 +75,26 @@ it('leaves no document in a collection that its owner can read', async () => {
   expect(
     snapshots.filter(({ exists }) => exists).map(({ ref }) => ref.path),
   ).toEqual([]);
+});
+
+it('archives more records than one transaction holds', async () => {
+  const batch = exchange.dependencies.firestore.batch();
+  for (let index = 0; index < 201; index++) {
+    const id = `fill${index}`;
+    batch.set(getRecordRef('fills', id), { id, userId: user.userId });
+  }
+  await batch.commit();
+  await requestDeletion();
+
+  await closeUserAccount();
+
+  expect(
+    await exchange.readDocuments('archivedRecords', [
+      'collection',
+      '==',
+      'fills',
+    ]),
+  ).toHaveLength(201);
 });
 
 describe('a closed account', () => {

@@ -1,21 +1,18 @@
 import { fundAccount } from '../../../dev/accounts/fundAccount';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { placeOrder } from '../../support/orderCommands';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
+import { submitWithdrawal } from '../../support/submitWithdrawal';
 import type { TestUser } from '../../support/TestExchange';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let staff: TestUser;
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   staff = await exchange.createUser({ role: 'staff' });
   user = await exchange.createUser({ deletionRequestedAt: Date.now() });
 });
-
-afterEach(() => exchange.stop());
 
 it('lists only the accounts that asked for deletion', async () => {
   const { items } = await staff.call('listDeletionRequests', {});
@@ -33,6 +30,38 @@ it('shows a deposit that arrived after the request', async () => {
   expect(items[0]?.obstacles.balances).toMatchObject([
     { symbol: 'XRP', amount: '25' },
   ]);
+});
+
+it('gives each account only its own obstacles', async () => {
+  const trader = await exchange.createUser({ balances: { KRW: '2000000' } });
+  await placeOrder(trader);
+  await submitWithdrawal(exchange, trader, { symbol: 'KRW', amount: '10000' });
+  await exchange.updateDocument('users', trader.userId, {
+    deletionRequestedAt: Date.now(),
+  });
+
+  const { items } = await staff.call('listDeletionRequests', {});
+
+  expect(items.map(item => item.obstacles)).toEqual([
+    { balances: [], openOrderCount: 0, pendingTransferCount: 0 },
+    {
+      balances: [{ symbol: 'KRW', amount: '2000000', isDust: false }],
+      openOrderCount: 1,
+      pendingTransferCount: 1,
+    },
+  ]);
+});
+
+it('lists a full page, whose user ids must fit one `in` filter', async () => {
+  await Promise.all(
+    Array.from({ length: 30 }, () =>
+      exchange.createUser({ deletionRequestedAt: Date.now() }),
+    ),
+  );
+
+  const { items } = await staff.call('listDeletionRequests', {});
+
+  expect(items).toHaveLength(25);
 });
 
 it('removes a closed account from the queue', async () => {
