@@ -6,6 +6,11 @@ export function queryUserSessions(userId: string): QuerySpec<'sessions'> {
   return { collection: 'sessions', filters: [['userId', '==', userId]] };
 }
 
+/** The caller pages it. */
+export function querySessions(): QuerySpec<'sessions'> {
+  return { collection: 'sessions' };
+}
+
 export function queryExpiredSessions(now: EpochMs): QuerySpec<'sessions'> {
   return {
     collection: 'sessions',

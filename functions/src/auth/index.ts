@@ -12,6 +12,7 @@ import { mfaVerify } from './mfaVerify';
 import { redeemRecoveryCode } from './redeemRecoveryCode';
 import { registerUser } from './registerUser';
 import { revokeOtherSessions } from './revokeOtherSessions';
+import { revokeOutdatedSessions } from './revokeOutdatedSessions';
 import { revokeSession } from './revokeSession';
 import { startMfaReplacement } from './startMfaReplacement';
 
@@ -33,5 +34,6 @@ export const authArea: ServerArea<typeof authContract> = {
   }),
   schedules: {
     deleteExpiredSessions: { intervalMinutes: 1, run: deleteExpiredSessions },
+    revokeOutdatedSessions: { intervalMinutes: 1, run: revokeOutdatedSessions },
   },
 };

@@ -1,3 +1,4 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import type { User } from '../../../domain/auth/types';
 import { RefusalError } from '../../../domain/core/RefusalError';
 import { SECOND_MS, type EpochMs } from '../../../domain/time/duration';
@@ -10,16 +11,20 @@ const CREATION_TOLERANCE_MS = 2 * SECOND_MS;
 
 type AuthDependency = Pick<ServerDependencies, 'auth'>;
 
-async function readAuthTimes({ auth }: AuthDependency, userId: string) {
-  const [authUser] = (await auth.getUsers([{ uid: userId }])).users;
-  if (!authUser || authUser.disabled) {
-    throw new RefusalError('sign_in_required');
-  }
+export function getAuthTimes(authUser: UserRecord) {
   const { creationTime } = authUser.metadata;
   const validAfter = Date.parse(authUser.tokensValidAfterTime ?? creationTime);
   const isRevocation =
     validAfter - Date.parse(creationTime) > CREATION_TOLERANCE_MS;
   return { validAfter, revokedAt: isRevocation ? validAfter : undefined };
+}
+
+async function readAuthTimes({ auth }: AuthDependency, userId: string) {
+  const [authUser] = (await auth.getUsers([{ uid: userId }])).users;
+  if (!authUser || authUser.disabled) {
+    throw new RefusalError('sign_in_required');
+  }
+  return getAuthTimes(authUser);
 }
 
 /**

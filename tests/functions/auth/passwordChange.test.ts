@@ -3,11 +3,11 @@ import {
   readPasswordChangeTime,
   verifyPasswordToken,
 } from '../../../functions/src/auth/passwordChangeTime';
+import { revokeOutdatedSessions } from '../../../functions/src/auth/revokeOutdatedSessions';
 import { requireDocument } from '../../../functions/src/core/firestore';
-import {
-  startHostedExchange,
-  type HostedExchange,
-} from '../../support/startHostedExchange';
+import { placeOrder } from '../../support/orderCommands';
+import { setUpHostedExchange } from '../../support/setUpHostedExchange';
+import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import {
   WRONG_CODE,
@@ -18,15 +18,12 @@ import {
   signIn,
 } from './authFixtures';
 
-let exchange: HostedExchange;
+const exchange = setUpHostedExchange(startHostedExchange);
 let user: TestUser;
 
 beforeEach(async () => {
-  exchange = await startHostedExchange();
   user = await exchange.createUser();
 });
-
-afterEach(() => exchange.stop());
 
 const NEW_PASSWORD = 'another-password';
 
@@ -38,6 +35,11 @@ async function readChangeTime() {
   const { dependencies } = exchange;
   const storedUser = await requireDocument(dependencies, 'users', user.userId);
   return readPasswordChangeTime(dependencies, storedUser);
+}
+
+function runScheduleAfter(delayMs: number) {
+  exchange.clock.advanceTime(delayMs);
+  return revokeOutdatedSessions(exchange.dependencies);
 }
 
 it('reports no password change for a new account', async () => {
@@ -113,22 +115,73 @@ describe('a password reset that bypasses the callable', () => {
     await resetPasswordInAuth(exchange, user);
   });
 
+  /** The emulator refuses the old ID token; a deployed callable does not. */
+  async function createOlderSessionClient() {
+    const customToken = await exchange.dependencies.auth.createCustomToken(
+      user.userId,
+      { sessionId: user.sessionId },
+    );
+    return createSessionClient(exchange, { customToken });
+  }
+
   it('counts as a password change', async () => {
     expect(await readChangeTime()).toBeGreaterThan(Date.now() - 60_000);
   });
 
   it('refuses the action code of an older session', async () => {
-    const { dependencies } = exchange;
-    // The emulator itself refuses the old ID token; a deployed callable does not.
-    const customToken = await dependencies.auth.createCustomToken(user.userId, {
-      sessionId: user.sessionId,
-    });
-    const call = await createSessionClient(exchange, { customToken });
+    const call = await createOlderSessionClient();
     const mfaCode = generateNextCode(exchange, user.totpSecret);
 
     await expect(
       call('startMfaReplacement', { mfaCode }),
     ).rejects.toMatchObject({ code: 'session_required' });
+  });
+
+  it('refuses to extend an older session', async () => {
+    const call = await createOlderSessionClient();
+
+    await expect(call('extendSession', {})).rejects.toMatchObject({
+      code: 'session_required',
+    });
+  });
+
+  it('refuses the order of an older session after the schedule runs', async () => {
+    const call = await createOlderSessionClient();
+
+    await runScheduleAfter(60_000);
+
+    await expect(placeOrder({ ...user, call })).rejects.toMatchObject({
+      code: 'session_required',
+    });
+  });
+
+  it('keeps a newer session on schedule', async () => {
+    const { sessionId } = await exchange.openSession(user);
+
+    await runScheduleAfter(60_000);
+
+    expect(await exchange.readDocuments('sessions')).toMatchObject([
+      { id: sessionId },
+    ]);
+  });
+
+  it("keeps another user's older session on schedule", async () => {
+    const { sessionId } = await exchange.createUser();
+    await exchange.updateDocument('sessions', sessionId, { createdAt: 0 });
+
+    await runScheduleAfter(60_000);
+
+    expect(await exchange.readDocuments('sessions')).toMatchObject([
+      { id: sessionId },
+    ]);
+  });
+
+  it('keeps an older session on schedule during the 10 s grace period', async () => {
+    exchange.clock.setTime(Number(await readChangeTime()));
+
+    await runScheduleAfter(9000);
+
+    expect(await exchange.readDocuments('sessions')).toHaveLength(1);
   });
 
   it('revokes older sessions at the next sign-in', async () => {

@@ -1,6 +1,7 @@
 import {
   queryExpiredSessions,
   queryMfaLockoutsSince,
+  querySessions,
   querySignInEvents,
   queryUserSessions,
 } from '../../../domain/auth/queries';
@@ -8,6 +9,7 @@ import {
 export default {
   queryExpiredSessions: [queryExpiredSessions(0)],
   queryMfaLockoutsSince: [queryMfaLockoutsSince(0)],
+  querySessions: [querySessions()],
   querySignInEvents: [querySignInEvents('user1')],
   queryUserSessions: [queryUserSessions('user1')],
 };
