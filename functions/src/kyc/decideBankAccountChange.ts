@@ -1,28 +1,19 @@
 import { RefusalError } from '../../../domain/core/RefusalError';
 import { getBankAccountId } from '../../../domain/kyc/bankAccountId';
-import { describeRejection } from '../../../domain/kyc/describeRejection';
 import type { BankAccountChange } from '../../../domain/kyc/types';
 import { prepareSecurityMail } from '../auth/securityMail';
 import { requireDocument } from '../core/firestore';
 import type { CallHandler } from '../core/serverArea';
 import {
   deleteDocument,
-  runTransaction,
   setDocument,
   type TransactionScope,
 } from '../core/transaction';
-import { addNotification } from '../notifications/addNotification';
-import { recordStaffAction } from '../staff/auditLog';
-import { assertDecidable } from './assertDecidable';
 import {
   assertBankAccountAvailable,
   claimBankAccount,
 } from './bankAccountClaims';
-
-const AUDIT_SUMMARIES = {
-  approved: 'Approved a change of bank account',
-  rejected: 'Rejected a change of bank account',
-};
+import { decideRequest } from './decideRequest';
 
 async function replaceBankAccount(
   scope: TransactionScope,
@@ -53,26 +44,12 @@ export const decideBankAccountChange: CallHandler<'decideBankAccountChange'> = (
   { changeId, decision },
   context,
 ) =>
-  runTransaction(context, async scope => {
-    const change = await requireDocument(scope, 'bankAccountChanges', changeId);
-    assertDecidable(context.caller, change);
-    if (decision.state === 'approved') {
-      await replaceBankAccount(scope, change);
-    }
-
-    const decidedChange = { ...change, ...decision, decidedAt: scope.now };
-    setDocument(scope, 'bankAccountChanges', decidedChange);
-    addNotification(scope, change.userId, {
-      type: 'bank_account_result',
-      submissionId: changeId,
-      state: decision.state,
-    });
-    recordStaffAction(scope, context.caller, {
-      category: 'identity',
-      summary: AUDIT_SUMMARIES[decision.state],
-      userId: change.userId,
-      recordId: changeId,
-      reason: describeRejection(decidedChange),
-    });
-    return decidedChange;
-  });
+  decideRequest(
+    context,
+    { collection: 'bankAccountChanges', requestId: changeId, decision },
+    async (scope, change) => {
+      if (decision.state === 'approved') {
+        await replaceBankAccount(scope, change);
+      }
+    },
+  );
