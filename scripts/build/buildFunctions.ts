@@ -3,6 +3,7 @@ import path from 'node:path';
 import functionsPackage from '../../functions/package.json';
 import type { Artefact } from './artefact';
 import { getFunctionsBundleOptions } from './functionsBundleOptions';
+import { writeFunctionsLockfile } from './writeFunctionsLockfile';
 
 export async function buildFunctions(
   packageDirectory = 'functions',
@@ -12,5 +13,6 @@ export async function buildFunctions(
     ...getFunctionsBundleOptions('functions/src/index.ts', outputPath),
     metafile: true,
   });
+  writeFunctionsLockfile(packageDirectory);
   return { outputPath, modulePaths: Object.keys(metafile.inputs) };
 }

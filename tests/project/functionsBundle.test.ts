@@ -1,9 +1,8 @@
-import { spawnSync } from 'node:child_process';
-import { cp, mkdir, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { callableDefinitions } from '../../domain/contract';
-import functionsPackage from '../../functions/package.json';
 import {
   creationTriggers,
   httpEndpoints,
@@ -17,15 +16,17 @@ interface DeployManifest {
   endpoints: Record<string, object>;
 }
 
+const INSTALL_TIMEOUT_MS = 300_000;
+
 let packageDirectory: string;
 
-/** Links the declared dependencies, so that any other import fails. */
-async function linkDependencies() {
-  for (const name of Object.keys(functionsPackage.dependencies)) {
-    const linkPath = path.join(packageDirectory, 'node_modules', name);
-    await mkdir(path.dirname(linkPath), { recursive: true });
-    await symlink(path.resolve('node_modules', name), linkPath);
-  }
+/** As in a deploy, this fails unless the lockfile agrees with package.json. */
+function installDependencies() {
+  execFileSync(
+    'npm',
+    ['ci', '--prefer-offline', '--no-audit', '--loglevel=error'],
+    { cwd: packageDirectory },
+  );
 }
 
 function runNode(modulePath: string, variables: object) {
@@ -44,23 +45,26 @@ beforeAll(async () => {
   packageDirectory = await mkdtemp(path.join(tmpdir(), 'naru-functions-'));
   await cp('functions', packageDirectory, { recursive: true });
   await buildFunctions(packageDirectory);
-  await linkDependencies();
-});
+  installDependencies();
+}, INSTALL_TIMEOUT_MS);
 
 afterAll(() => rm(packageDirectory, { recursive: true }));
+
+it('has a lockfile that names no registry', async () => {
+  const lockfilePath = path.join(packageDirectory, 'package-lock.json');
+
+  expect(await readFile(lockfilePath, 'utf8')).not.toContain('"resolved"');
+});
 
 describe('the manifest that a deploy reads, before any setting exists', () => {
   let manifest: DeployManifest;
 
   beforeAll(async () => {
     const manifestPath = path.join(packageDirectory, 'manifest.json');
-    const { status, stderr } = runNode(
-      path.resolve('node_modules/.bin/firebase-functions'),
-      {
-        FUNCTIONS_CONTROL_API: 'true',
-        FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath,
-      },
-    );
+    const { status, stderr } = runNode('node_modules/.bin/firebase-functions', {
+      FUNCTIONS_CONTROL_API: 'true',
+      FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath,
+    });
     if (status !== 0) {
       throw new Error(`The bundle did not load: stderr=${stderr}`);
     }
