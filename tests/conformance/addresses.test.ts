@@ -2,7 +2,7 @@ import { parsePaymentUri } from '../../domain/addresses/parsePaymentUri';
 import { validateAddress } from '../../domain/addresses/validateAddress';
 import { validateDestination } from '../../domain/addresses/validateDestination';
 import { INITIAL_ASSETS } from '../../domain/reference/initialAssets';
-import { readVectorFile } from './vectors';
+import { listVectorFiles, readVectorFile } from './vectorFiles';
 
 interface Vector {
   valid: boolean;
@@ -34,8 +34,8 @@ function getAsset(symbol: string) {
   return asset;
 }
 
-describe('addresses.json', () => {
-  const vectors: AddressVector[] = JSON.parse(readVectorFile('addresses.json'));
+describe.each(listVectorFiles('addresses'))('%s', fileName => {
+  const vectors: AddressVector[] = JSON.parse(readVectorFile(fileName));
 
   it.each(vectors)('$asset $address: $reason', ({ asset, address, valid }) => {
     expect(validateAddress(getAsset(asset).network, address).isValid).toBe(
@@ -44,8 +44,8 @@ describe('addresses.json', () => {
   });
 });
 
-describe('payment-uris.json', () => {
-  const vectors: UriVector[] = JSON.parse(readVectorFile('payment-uris.json'));
+describe.each(listVectorFiles('paymentUris'))('%s', fileName => {
+  const vectors: UriVector[] = JSON.parse(readVectorFile(fileName));
 
   it.each(vectors)('$asset: $reason', ({ asset, uri, expected }) => {
     const result = parsePaymentUri(getAsset(asset), uri);
@@ -57,10 +57,8 @@ describe('payment-uris.json', () => {
   });
 });
 
-describe('xrp-destination-tags.json', () => {
-  const vectors: TagVector[] = JSON.parse(
-    readVectorFile('xrp-destination-tags.json'),
-  );
+describe.each(listVectorFiles('destinationTags'))('%s', fileName => {
+  const vectors: TagVector[] = JSON.parse(readVectorFile(fileName));
 
   it.each(vectors)('tag $tag: $reason', ({ address, tag, valid }) => {
     expect(

@@ -8,7 +8,7 @@ import type {
   CandleInterval,
   CandlePage,
 } from '../../domain/marketData/types';
-import { readVectorFile } from './vectors';
+import { listVectorFiles, readVectorFile } from './vectorFiles';
 
 type CandleRow = Record<Exclude<keyof Candle, 'turnover'>, string>;
 
@@ -43,19 +43,24 @@ function selectPrices({ openTime, open, high, low, close }: Candle) {
   return { openTime, open, high, low, close };
 }
 
-const minutes = readCandleFile('candles-btc-1m.csv');
+describe.each(listVectorFiles('minuteCandles'))('%s', fileName => {
+  it('stores every minute once, and no candle for a missing minute', () => {
+    const minutes = readCandleFile(fileName);
 
-it("aggregates Upbit's minutes to its days' open, high, low and close", () => {
-  const minuteTimes = new Set(minutes.map(minute => minute.openTime));
-  const expectedDays = readCandleFile('candles-btc-1d.csv').filter(day =>
-    minuteTimes.has(day.openTime),
-  );
-
-  const days = storeMinutes(minutes, '1d');
-
-  expect(days.map(selectPrices)).toEqual(expectedDays.map(selectPrices));
+    expect(storeMinutes(minutes, '1m')).toEqual(minutes);
+  });
 });
 
-it('stores every minute once, and no candle for a missing minute', () => {
-  expect(storeMinutes(minutes, '1m')).toEqual(minutes);
+describe.each(listVectorFiles('dayCandles'))('%s', fileName => {
+  it("aggregates the minutes to their days' open, high, low and close", () => {
+    const minutes = readCandleFile(fileName.replace('-1d.csv', '-1m.csv'));
+    const minuteTimes = new Set(minutes.map(minute => minute.openTime));
+    const expectedDays = readCandleFile(fileName).filter(day =>
+      minuteTimes.has(day.openTime),
+    );
+
+    const days = storeMinutes(minutes, '1d');
+
+    expect(days.map(selectPrices)).toEqual(expectedDays.map(selectPrices));
+  });
 });

@@ -6,11 +6,11 @@ import {
   type HostedExchange,
 } from '../support/startHostedExchange';
 import { OrderVectorReplay, type OrderVector } from './OrderVectorReplay';
-import { listVectorFiles, readVectorFile } from './vectors';
+import { listVectorFiles, readVectorFile } from './vectorFiles';
 
 const AVERAGE_COST_TOLERANCE = 1e-8;
 
-const cases = listVectorFiles(/^orders-.*\.json$/).flatMap(fileName => [
+const cases = listVectorFiles('orders').flatMap(fileName => [
   { fileName, method: 'sendOnePerCall' } as const,
   { fileName, method: 'sendInBatches' } as const,
 ]);
