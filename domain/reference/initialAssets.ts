@@ -27,6 +27,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '0.0001',
     withdrawFee: '0.0005',
     needsMemo: false,
+    coinGeckoId: 'bitcoin',
   },
   {
     id: 'ETH',
@@ -40,6 +41,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '0.001',
     withdrawFee: '0.005',
     needsMemo: false,
+    coinGeckoId: 'ethereum',
   },
   {
     id: 'LTC',
@@ -53,6 +55,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '0.01',
     withdrawFee: '0.01',
     needsMemo: false,
+    coinGeckoId: 'litecoin',
   },
   {
     id: 'ZIL',
@@ -66,6 +69,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '100',
     withdrawFee: '10',
     needsMemo: false,
+    coinGeckoId: 'zilliqa',
   },
   {
     id: 'XRP',
@@ -79,6 +83,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '1',
     withdrawFee: '1',
     needsMemo: true,
+    coinGeckoId: 'ripple',
   },
   {
     id: 'XLM',
@@ -92,6 +97,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '1',
     withdrawFee: '0.01',
     needsMemo: true,
+    coinGeckoId: 'stellar',
   },
   {
     id: 'SOL',
@@ -105,6 +111,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '0.01',
     withdrawFee: '0.01',
     needsMemo: false,
+    coinGeckoId: 'solana',
   },
   {
     id: 'DOGE',
@@ -118,6 +125,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '10',
     withdrawFee: '5',
     needsMemo: false,
+    coinGeckoId: 'dogecoin',
   },
   {
     id: 'ADA',
@@ -131,6 +139,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '2',
     withdrawFee: '1',
     needsMemo: false,
+    coinGeckoId: 'cardano',
   },
   {
     id: 'TRX',
@@ -144,6 +153,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '10',
     withdrawFee: '1',
     needsMemo: false,
+    coinGeckoId: 'tron',
   },
   {
     id: 'USDT',
@@ -157,6 +167,7 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '1',
     withdrawFee: '1',
     needsMemo: false,
+    coinGeckoId: 'tether',
   },
   {
     id: 'LINK',
@@ -170,5 +181,6 @@ export const INITIAL_ASSETS: Asset[] = [
     minWithdraw: '1',
     withdrawFee: '0.5',
     needsMemo: false,
+    coinGeckoId: 'chainlink',
   },
 ];

@@ -31,6 +31,8 @@ export interface Asset {
   minWithdraw: DecimalString;
   withdrawFee: DecimalString;
   needsMemo: boolean;
+  /** The coin's id at CoinGecko, for reference only. Absent for won. */
+  coinGeckoId?: string;
 }
 
 export interface Market {
