@@ -3,6 +3,7 @@ import { toAssetHistoryItem } from '../../domain/portfolio/assetHistory';
 import { queryBalanceChanges } from '../../domain/portfolio/queries';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { getDocumentRef, readQuery } from '../../functions/src/core/firestore';
+import { createCompletedDeposit } from '../league/completedDeposits';
 
 const ALL_SEQUENCES = { start: 0, end: Number.MAX_SAFE_INTEGER };
 const MAX_SEEDED_ENTRY_COUNT = 100;
@@ -19,21 +20,14 @@ export async function seedFundingTransfers(
   for (const entry of entries) {
     const { event, change, createdAt } = toAssetHistoryItem(entry, balance);
     if (event.type === 'deposit') {
-      await getDocumentRef(
-        dependencies.firestore,
-        'transfers',
-        event.transferId,
-      ).create({
-        id: event.transferId,
-        userId: balance.userId,
-        symbol: balance.symbol,
-        direction: 'deposit',
-        amount: change,
-        fee: '0',
-        state: 'completed',
-        stateTimes: { completed: createdAt },
+      const id = event.transferId;
+      const deposit = createCompletedDeposit(
+        { userId: balance.userId, symbol: balance.symbol, amount: change },
         createdAt,
-        completedAt: createdAt,
+      );
+      await getDocumentRef(dependencies.firestore, 'transfers', id).create({
+        ...deposit,
+        id,
       });
     }
   }

@@ -1,7 +1,7 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { INITIAL_MARKETS } from '../../domain/reference/initialMarkets';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { getFunctionsEmulatorUrl } from '../environment/processEnvironment';
+import { repeatUntilAborted } from '../environment/repeatUntilAborted';
 import { deleteSimulatedHistory } from './deleteSimulatedHistory';
 import { TradingSimulator } from './TradingSimulator';
 
@@ -38,18 +38,10 @@ export async function startSimulatedTraders(
     }
   }
 
-  async function runUntilAborted() {
-    for (let stepIndex = 0; !signal.aborted; stepIndex++) {
-      await runStep(stepIndex).catch((error: unknown) => {
-        if (!signal.aborted) {
-          dependencies.logger.warn(
-            `Simulated trading step failed: error=${error}`,
-          );
-        }
-      });
-      await delay(STEP_DELAY_MS);
-    }
-  }
-
-  void runUntilAborted();
+  void repeatUntilAborted(runStep, {
+    delayMs: STEP_DELAY_MS,
+    signal,
+    onError: error =>
+      dependencies.logger.warn(`Simulated trading step failed: error=${error}`),
+  });
 }

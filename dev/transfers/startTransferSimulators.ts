@@ -1,7 +1,7 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND_MS } from '../../domain/time/duration';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { getFunctionsEmulatorUrl } from '../environment/processEnvironment';
+import { repeatUntilAborted } from '../environment/repeatUntilAborted';
 import { advanceChains } from './advanceChains';
 import { postTransferEvent, type EventReceiver } from './postTransferEvent';
 import { custodianSettings, sendDuePayouts } from './simulatedCustodian';
@@ -26,15 +26,10 @@ export async function startTransferSimulators(
   signal: AbortSignal,
 ): Promise<void> {
   const receiver = { dependencies, functionsUrl: getFunctionsEmulatorUrl() };
-  const runUntilAborted = async () => {
-    while (!signal.aborted) {
-      await runSimulatorStep(receiver).catch((error: unknown) => {
-        if (!signal.aborted) {
-          dependencies.logger.error('A transfer simulator step failed', error);
-        }
-      });
-      await delay(STEP_INTERVAL_MS);
-    }
-  };
-  void runUntilAborted();
+  void repeatUntilAborted(() => runSimulatorStep(receiver), {
+    delayMs: STEP_INTERVAL_MS,
+    signal,
+    onError: error =>
+      dependencies.logger.error('A transfer simulator step failed', error),
+  });
 }
