@@ -8,24 +8,19 @@ import {
   DEV_API_KEY,
   DEV_PROJECT_ID,
   LOOPBACK_HOST,
-  getLoopbackUrl,
-  type ClientPorts,
+  type EmulatorAddress,
 } from './ports';
 
 export function connectToEmulators(
-  ports: ClientPorts,
+  { host = LOOPBACK_HOST, ...ports }: EmulatorAddress,
   persistence: Persistence,
   appName?: string,
 ): FirebaseConnection {
   const options = { projectId: DEV_PROJECT_ID, apiKey: DEV_API_KEY };
   const connection = connectFirebase(options, persistence, appName);
-  connectAuthEmulator(connection.auth, getLoopbackUrl(ports.auth), {
+  connectAuthEmulator(connection.auth, `http://${host}:${ports.auth}`, {
     disableWarnings: true,
   });
-  connectFunctionsEmulator(
-    connection.functions,
-    LOOPBACK_HOST,
-    ports.functions,
-  );
+  connectFunctionsEmulator(connection.functions, host, ports.functions);
   return connection;
 }

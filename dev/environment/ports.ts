@@ -37,6 +37,9 @@ export function getLoopbackUrl(port: number): string {
 /** The ports that a Firebase client connects to. */
 export type ClientPorts = Pick<DevPorts, 'auth' | 'firestore' | 'functions'>;
 
+/** `host` defaults to loopback. */
+export type EmulatorAddress = ClientPorts & { host?: string };
+
 /** The preview goes through a proxy, so that its network can be cut. */
 export function getPreviewProxyPorts(ports: DevPorts): ClientPorts {
   return {

@@ -1,13 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { getDevPorts } from '../environment/ports';
-
-const FORWARDED_SERVERS = [
-  'auth',
-  'firestore',
-  'functions',
-  'control',
-  'metro',
-] as const;
+import { FORWARDED_PORTS } from './forwardedPorts';
 
 const deviceState = spawnSync('adb', ['get-state'], { encoding: 'utf8' });
 if (deviceState.status !== 0) {
@@ -19,10 +11,8 @@ if (deviceState.status !== 0) {
   process.exit(1);
 }
 
-// The dev entry connects to the default ports of the device's own loopback.
-for (const server of FORWARDED_SERVERS) {
-  const address = `tcp:${getDevPorts()[server]}`;
-  execFileSync('adb', ['reverse', address, address]);
+for (const port of FORWARDED_PORTS) {
+  execFileSync('adb', ['reverse', `tcp:${port}`, `tcp:${port}`]);
 }
 
 const { status } = spawnSync(

@@ -7,6 +7,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import { LOOPBACK_HOST } from '../environment/ports';
 import { findSignedUrlError } from './findSignedUrlError';
 import { generateSigningKey } from './generateSigningKey';
 import { PHOTO_BUCKET_NAME, getPhotoDirectory } from './photoFiles';
@@ -68,7 +69,8 @@ export function createPhotoRouter(): Router {
 
   const requireSignature: RequestHandler = (request, response, next) => {
     const { method, headers, originalUrl } = request;
-    const url = new URL(originalUrl, `http://${headers.host}`);
+    // URLs are signed for loopback, whichever address a phone reaches this by.
+    const url = new URL(originalUrl, `http://${LOOPBACK_HOST}`);
     const error = findSignedUrlError(
       { method, url, headers },
       publicKey,
