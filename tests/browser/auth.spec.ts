@@ -34,12 +34,11 @@ test("signs in with the dev panel's code, and stays signed in after a reload", a
 
 test('keeps favourites, orders and balances in step on two clients', async ({
   app,
-  browser,
+  secondPage,
   exchange,
 }) => {
   const user = await exchange.createUser({ balances: { KRW: '1000000' } });
   const seller = await exchange.createUser({ balances: { BTC: '0.01' } });
-  const secondPage = await browser.newPage();
   const secondApp = new PreviewApp(secondPage);
   await app.open(user);
   await secondApp.open(await exchange.openSession(user));
@@ -56,5 +55,4 @@ test('keeps favourites, orders and balances in step on two clients', async ({
   await secondApp.navigate('Tabs', { screen: 'Wallet' });
   await placeOrder(seller, { side: 'sell' });
   await expect(secondPage.getByText('49,525 KRW')).toBeVisible();
-  await secondPage.close();
 });

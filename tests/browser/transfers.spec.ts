@@ -37,7 +37,7 @@ async function sumLedger(exchange: TestExchange, symbol: string) {
 test('a deposit, a buy and an approved withdrawal leave the ledger at zero', async ({
   app,
   page,
-  context,
+  secondPage: backOffice,
   exchange,
   t,
 }) => {
@@ -81,7 +81,6 @@ test('a deposit, a buy and an approved withdrawal leave the ledger at zero', asy
   });
 
   await test.step('approve and pay', async () => {
-    const backOffice = await context.newPage();
     await openBackOffice(backOffice, exchange, staff, '/withdrawal-reviews');
     await pressRowButton(backOffice, 'New address', 'Approve');
     await pressDialogButton(backOffice, 'Approve');

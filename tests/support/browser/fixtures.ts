@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { getFunctionsEmulatorUrl } from '../../../dev/environment/processEnvironment';
 import { createDevDependencies } from '../../../dev/server/createDevDependencies';
@@ -6,17 +6,17 @@ import { createI18n } from '../../../src/i18n/createI18n';
 import { resetEmulatorData } from '../resetEmulatorData';
 import { TestExchange } from '../TestExchange';
 import { PreviewApp } from './PreviewApp';
-
-/** What Chromium and Firestore log for a refused call or a cut network. */
-const EXPECTED_CONSOLE_MESSAGES = [
-  /^Failed to load resource/,
-  /@firebase\/firestore/,
-];
+import { recordConsoleProblems } from './recordConsoleProblems';
 
 interface Fixtures {
   /** Holds only reference data at the start of each test. */
   exchange: TestExchange;
   app: PreviewApp;
+  /**
+   * In a window of its own. As a second tab it would move `page` to the
+   * background, where Chromium runs one animation frame a second.
+   */
+  secondPage: Page;
   /** Translates into the language of the browser's locale. */
   t: TFunction;
   consoleCheck: undefined;
@@ -35,22 +35,18 @@ export const test = base.extend<Fixtures>({
   ],
   app: ({ page, t }, use) =>
     use(new PreviewApp(page, t('common.decimalPoint'))),
+  secondPage: async ({ browser }, use) => {
+    const page = await browser.newPage();
+    const problems = recordConsoleProblems(page.context());
+    await use(page);
+    await page.close();
+    expect(problems, 'console errors and warnings').toEqual([]);
+  },
   t: ({ locale }, use) =>
     use(createI18n(locale?.startsWith('ko') ? 'ko' : 'en', Date).t),
   consoleCheck: [
     async ({ context }, use) => {
-      const problems: string[] = [];
-      context.on('weberror', webError =>
-        problems.push(String(webError.error().stack)),
-      );
-      context.on('console', message => {
-        const isExpected = EXPECTED_CONSOLE_MESSAGES.some(pattern =>
-          pattern.test(message.text()),
-        );
-        if (['error', 'warning'].includes(message.type()) && !isExpected) {
-          problems.push(message.text());
-        }
-      });
+      const problems = recordConsoleProblems(context);
       await use(undefined);
       expect(problems, 'console errors and warnings').toEqual([]);
     },
