@@ -19,8 +19,11 @@ export async function startHttpServer(listener: RequestListener, port = 0) {
   // Closing an idle connection would race with a client that reuses it.
   server.keepAliveTimeout = 0;
   await once(server, 'listening');
+  const address = server.address() as AddressInfo;
   return {
-    url: getLoopbackUrl((server.address() as AddressInfo).port),
+    port: address.port,
+    url: getLoopbackUrl(address.port),
+    closeConnections: () => server.closeAllConnections(),
     async stop() {
       server.close();
       server.closeAllConnections();

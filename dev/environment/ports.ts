@@ -16,9 +16,9 @@ const BASE_PORTS = {
   control: 5180,
   metro: 8081,
   preview: 5173,
-  previewAuthProxy: 5181,
-  previewFirestoreProxy: 5182,
-  previewFunctionsProxy: 5183,
+  authProxy: 5181,
+  firestoreProxy: 5182,
+  functionsProxy: 5183,
 };
 
 export type DevPorts = typeof BASE_PORTS;
@@ -40,11 +40,11 @@ export type ClientPorts = Pick<DevPorts, 'auth' | 'firestore' | 'functions'>;
 /** `host` defaults to loopback. */
 export type EmulatorAddress = ClientPorts & { host?: string };
 
-/** The preview goes through a proxy, so that its network can be cut. */
-export function getPreviewProxyPorts(ports: DevPorts): ClientPorts {
+/** The app goes through a proxy, so that its network can be cut. */
+export function getProxyPorts(ports: DevPorts): ClientPorts {
   return {
-    auth: ports.previewAuthProxy,
-    firestore: ports.previewFirestoreProxy,
-    functions: ports.previewFunctionsProxy,
+    auth: ports.authProxy,
+    firestore: ports.firestoreProxy,
+    functions: ports.functionsProxy,
   };
 }

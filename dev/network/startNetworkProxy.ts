@@ -1,48 +1,6 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { LOOPBACK_HOST, type ClientPorts } from '../environment/ports';
+import type { ClientPorts } from '../environment/ports';
 import { getPorts } from '../environment/processEnvironment';
-
-/** In `requestsOnly`, the server gets each request and its reply is lost. */
-export type NetworkMode = 'connected' | 'cut' | 'requestsOnly';
-
-async function startTcpProxy(
-  listenPort: number,
-  targetPort: number,
-  getMode: () => NetworkMode,
-) {
-  const clients = new Set<Socket>();
-  const server = createServer({ noDelay: true }, client => {
-    if (getMode() === 'cut') {
-      client.destroy();
-      return;
-    }
-    const target = connect({
-      port: targetPort,
-      host: LOOPBACK_HOST,
-      noDelay: true,
-    });
-    clients.add(client);
-    client.pipe(target);
-    client.on('error', () => client.destroy());
-    client.on('close', () => {
-      clients.delete(client);
-      target.destroy();
-    });
-    target.on('data', chunk =>
-      getMode() === 'connected' ? client.write(chunk) : client.destroy(),
-    );
-    target.on('error', () => client.destroy());
-    target.on('close', () => client.end());
-  }).listen(listenPort, LOOPBACK_HOST);
-  await once(server, 'listening');
-
-  return {
-    server,
-    port: (server.address() as AddressInfo).port,
-    closeConnections: () => clients.forEach(client => client.destroy()),
-  };
-}
+import { startHttpProxy, type NetworkMode } from './startHttpProxy';
 
 /** Forwards a client's emulator traffic, so that its network can be cut. */
 export async function startNetworkProxy(
@@ -53,17 +11,17 @@ export async function startNetworkProxy(
   // Only function replies are lost, so that prices stay live meanwhile.
   const getLosslessMode = () => (mode === 'cut' ? 'cut' : 'connected');
   const targetPorts = getPorts();
-  const auth = await startTcpProxy(
+  const auth = await startHttpProxy(
     listenPorts.auth,
     targetPorts.auth,
     getLosslessMode,
   );
-  const firestore = await startTcpProxy(
+  const firestore = await startHttpProxy(
     listenPorts.firestore,
     targetPorts.firestore,
     getLosslessMode,
   );
-  const functions = await startTcpProxy(
+  const functions = await startHttpProxy(
     listenPorts.functions,
     targetPorts.functions,
     getMode,
@@ -85,9 +43,6 @@ export async function startNetworkProxy(
     },
     getMode,
     setMode,
-    stop() {
-      setMode('cut');
-      proxies.forEach(proxy => proxy.server.close());
-    },
+    stop: () => Promise.all(proxies.map(proxy => proxy.stop())),
   };
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { NetworkMode } from '../network/startNetworkProxy';
+import type { NetworkMode } from '../network/startHttpProxy';
 import { PanelSection } from './PanelSection';
 import { requestControl } from './requestControl';
 
@@ -20,7 +20,7 @@ export function NetworkSection() {
         <p className={isCut ? 'error' : 'muted'}>
           {isCut
             ? 'Cut. Prices turn stale within 10 seconds.'
-            : 'The preview is connected.'}
+            : 'The app is connected.'}
         </p>
         <button onClick={() => modeChange.mutate(isCut ? 'connected' : 'cut')}>
           {isCut ? 'Restore network' : 'Cut network'}

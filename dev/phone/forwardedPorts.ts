@@ -1,6 +1,10 @@
-import { getDevPorts } from '../environment/ports';
+import { getDevPorts, getProxyPorts } from '../environment/ports';
 
-const { auth, firestore, functions, control, metro } = getDevPorts();
+const ports = getDevPorts();
 
 /** The ports that a debug build connects to. `control` receives photos. */
-export const FORWARDED_PORTS = [auth, firestore, functions, control, metro];
+export const FORWARDED_PORTS = [
+  ...Object.values(getProxyPorts(ports)),
+  ports.control,
+  ports.metro,
+];

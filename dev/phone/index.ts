@@ -1,7 +1,7 @@
 import { LogBox } from 'react-native';
 import { registerPhoneApp } from '../../src/registerPhoneApp';
 import { createEmulatorServices } from '../environment/createEmulatorServices';
-import { getDevPorts } from '../environment/ports';
+import { getDevPorts, getProxyPorts } from '../environment/ports';
 import { getMetroHost } from './getMetroHost';
 import { redirectPhotoUploads } from './redirectPhotoUploads';
 
@@ -11,7 +11,7 @@ LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 registerPhoneApp(persistence => {
   const host = getMetroHost();
   const backend = createEmulatorServices(
-    { ...getDevPorts(), host },
+    { ...getProxyPorts(getDevPorts()), host },
     persistence,
   );
   return {

@@ -21,7 +21,7 @@ async function fetchForwardedText(clientAddress: string): Promise<string> {
     listenHost: LOOPBACK_HOST,
     listenPort: 0,
     clientAddress,
-    targetPort: Number(new URL(target.url).port),
+    targetPort: target.port,
   });
   const { port } = forwarder.address() as AddressInfo;
   const response = await fetch(getLoopbackUrl(port));

@@ -5,7 +5,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import type { KeyValueStorage } from '../../src/services/device/types';
 import { browserPorts } from '../environment/browserPorts';
 import { createDevServices } from '../environment/createDevServices';
-import { getPreviewProxyPorts } from '../environment/ports';
+import { getProxyPorts } from '../environment/ports';
 import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
 
 const storage: KeyValueStorage = {
@@ -15,7 +15,7 @@ const storage: KeyValueStorage = {
 };
 
 const services = createDevServices({
-  ports: getPreviewProxyPorts(browserPorts),
+  ports: getProxyPorts(browserPorts),
   device: { ...createFakeDeviceServices(), storage },
   persistence: browserLocalPersistence,
 });

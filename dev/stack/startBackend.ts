@@ -6,7 +6,7 @@ import { getLoopbackUrl } from '../environment/ports';
 import { getPorts } from '../environment/processEnvironment';
 import { createLeagueRouter } from '../league/createLeagueRouter';
 import { startMailServer } from '../mail/startMailServer';
-import { startPreviewNetwork } from '../network/startPreviewNetwork';
+import { startAppNetwork } from '../network/startAppNetwork';
 import { createPhotoRouter } from '../photos/createPhotoRouter';
 import { createDevDependencies } from '../server/createDevDependencies';
 import { createTransferRouter } from '../transfers/createTransferRouter';
@@ -20,7 +20,7 @@ export async function startBackend(emulatorArguments: string[] = []) {
   const emulators = await startEmulators(emulatorArguments);
   const dependencies = createDevDependencies();
   const mailServer = await startMailServer();
-  const previewNetwork = await startPreviewNetwork();
+  const appNetwork = await startAppNetwork();
 
   const { control, preview } = getPorts();
   const controlApp = express()
@@ -34,7 +34,7 @@ export async function startBackend(emulatorArguments: string[] = []) {
     .use('/logins', createTestLoginRouter(dependencies))
     .use('/league', createLeagueRouter(dependencies))
     .use('/mail', mailServer.router)
-    .use('/network', previewNetwork.router)
+    .use('/network', appNetwork.router)
     .use('/transfers', createTransferRouter(dependencies));
   const controlServer = await startHttpServer(controlApp, control);
 
@@ -43,7 +43,7 @@ export async function startBackend(emulatorArguments: string[] = []) {
     exportData: emulators.exportData,
     async stop() {
       await controlServer.stop();
-      previewNetwork.stop();
+      await appNetwork.stop();
       await mailServer.stop();
       await emulators.stop();
     },

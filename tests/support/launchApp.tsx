@@ -42,10 +42,6 @@ let closeRunningApp: (() => Promise<void>) | undefined;
 // Firestore logs each failed attempt while a test cuts the network.
 setLogLevel('silent');
 
-// A long-polling connection to the Firestore emulator occasionally stops
-// delivering snapshots, with no error.
-jest.retryTimes(2, { logErrorsBeforeRetry: true });
-
 afterEach(() => closeRunningApp?.());
 
 async function markWelcomeSeen({ storage }: FakeDeviceServices) {
@@ -81,7 +77,7 @@ export async function launchApp({
     closeRunningApp = undefined;
     cleanup();
     await deleteApp(getApp(appName));
-    network.stop();
+    await network.stop();
   };
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());
 

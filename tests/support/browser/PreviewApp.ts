@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getLoopbackUrl } from '../../../dev/environment/ports';
 import { getPorts } from '../../../dev/environment/processEnvironment';
-import type { NetworkMode } from '../../../dev/network/startNetworkProxy';
+import type { NetworkMode } from '../../../dev/network/startHttpProxy';
 import type { RootRoutes } from '../../../src/navigation/routes';
 import type { TestSession } from '../TestExchange';
 

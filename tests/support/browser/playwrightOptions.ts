@@ -11,8 +11,6 @@ const baseURL = getLoopbackUrl(getPorts().preview);
 export const playwrightOptions: PlaywrightTestConfig = {
   // Every test empties the one database that the app uses.
   workers: 1,
-  // For the stalled emulator connection that launchApp describes.
-  retries: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,11 +1,11 @@
 import { Router } from 'express';
-import { getPreviewProxyPorts } from '../environment/ports';
+import { getProxyPorts } from '../environment/ports';
 import { getPorts } from '../environment/processEnvironment';
 import { startNetworkProxy } from './startNetworkProxy';
 
-/** The preview's network, with the routes behind the dev panel's switch. */
-export async function startPreviewNetwork() {
-  const proxy = await startNetworkProxy(getPreviewProxyPorts(getPorts()));
+/** The app's network, with the routes behind the dev panel's switch. */
+export async function startAppNetwork() {
+  const proxy = await startNetworkProxy(getProxyPorts(getPorts()));
   const router = Router()
     .get('/', (_, response) => {
       response.json({ mode: proxy.getMode() });
