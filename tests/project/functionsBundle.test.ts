@@ -112,12 +112,15 @@ describe('a deployed instance', () => {
     expect(startInstance(SAMPLE_SERVER_PARAMETERS).status).toBe(0);
   });
 
-  it('fails at start and names a missing setting', () => {
-    const { SMTP_URL, ...otherParameters } = SAMPLE_SERVER_PARAMETERS;
+  it.each(['SMTP_URL', 'MIN_BATCH_INTERVAL_MS'])(
+    'fails at start without %s, and names it',
+    name => {
+      const parameters = { ...SAMPLE_SERVER_PARAMETERS, [name]: undefined };
 
-    expect(startInstance(otherParameters)).toMatchObject({
-      status: 1,
-      stderr: expect.stringContaining('SMTP_URL is not set'),
-    });
-  });
+      expect(startInstance(parameters)).toMatchObject({
+        status: 1,
+        stderr: expect.stringContaining(`${name} is not set`),
+      });
+    },
+  );
 });

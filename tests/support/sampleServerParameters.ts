@@ -7,6 +7,6 @@ export const SAMPLE_SERVER_PARAMETERS = {
   MAIL_FROM_ADDRESS: 'no-reply@example.com',
   SUPPORT_MAIL_ADDRESS: 'support@example.com',
   ALERT_MAIL_ADDRESS: 'alerts@example.com',
-  MIN_BATCH_INTERVAL_MS: 50,
-  MAX_BATCH_SIZE: 100,
+  MIN_BATCH_INTERVAL_MS: '50',
+  MAX_BATCH_SIZE: '100',
 };

@@ -35,12 +35,12 @@ const PARAMETERS = [
   }),
 ];
 
-/** Only a running function can call this: a deploy cannot read secrets. */
-export function readParameterValues(): Record<string, unknown> {
+/**
+ * Only a running function can call this: a deploy cannot read secrets. It
+ * returns text, because `value()` turns a missing or invalid integer into 0.
+ */
+export function readParameterValues(): Record<string, string | undefined> {
   return Object.fromEntries(
-    [...SECRETS, ...PARAMETERS].map(parameter => [
-      parameter.name,
-      parameter.value(),
-    ]),
+    [...SECRETS, ...PARAMETERS].map(({ name }) => [name, process.env[name]]),
   );
 }

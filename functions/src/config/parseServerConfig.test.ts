@@ -44,8 +44,9 @@ it.each([
   ['SMTP_URL', 'smtp.example.com', 'must be an smtp:// or smtps:// URL'],
   ['SMTP_URL', 'smtp://smtp.example.com?ignoreTLS=true', 'must have no query'],
   ['ALERT_MAIL_ADDRESS', 'alerts', 'must be an e-mail address'],
-  ['MIN_BATCH_INTERVAL_MS', -1, 'must be 0 or more'],
-  ['MAX_BATCH_SIZE', 0, 'must be 1 or more'],
+  ['MIN_BATCH_INTERVAL_MS', '-1', 'must be a whole number'],
+  ['MIN_BATCH_INTERVAL_MS', '1s', 'must be a whole number'],
+  ['MAX_BATCH_SIZE', '0', 'must be 1 or more'],
 ])('refuses %s=%s, which %s', (name, value, expectedProblem) => {
   expect(() => parseWith({ [name]: value })).toThrow(
     new Error(`Invalid server settings: ${name} ${expectedProblem}`),

@@ -17,6 +17,10 @@ const requiredText = z
 
 const mailAddress = requiredText.pipe(z.email('must be an e-mail address'));
 
+const wholeNumber = requiredText
+  .regex(/^\d+$/, 'must be a whole number')
+  .transform(Number);
+
 const parametersSchema = z.object({
   MFA_ENCRYPTION_KEY: requiredText.refine(
     key => Buffer.from(key, 'base64').length === MFA_KEY_BYTE_COUNT,
@@ -39,8 +43,8 @@ const parametersSchema = z.object({
   MAIL_FROM_ADDRESS: mailAddress,
   SUPPORT_MAIL_ADDRESS: mailAddress,
   ALERT_MAIL_ADDRESS: mailAddress,
-  MIN_BATCH_INTERVAL_MS: z.int().min(0, 'must be 0 or more'),
-  MAX_BATCH_SIZE: z.int().min(1, 'must be 1 or more'),
+  MIN_BATCH_INTERVAL_MS: wholeNumber,
+  MAX_BATCH_SIZE: wholeNumber.pipe(z.int().min(1, 'must be 1 or more')),
 });
 
 /** Throws an error that names every invalid parameter, and holds no value. */
