@@ -1,69 +1,26 @@
-import {
-  isDustBalance,
-  listObstacleTypes,
-} from '../../../domain/account/deletionObstacles';
+import { listObstacleTypes } from '../../../domain/account/deletionObstacles';
 import {
   queryOpenOrdersOfUsers,
   queryTransfersOfUsers,
 } from '../../../domain/account/queries';
-import type {
-  DeletionObstacles,
-  RemainingBalance,
-} from '../../../domain/account/types';
+import type { DeletionObstacles } from '../../../domain/account/types';
 import { RefusalError } from '../../../domain/core/RefusalError';
-import { getBalanceTotal } from '../../../domain/ledger/accounts';
-import { queryBalancesOfUsers } from '../../../domain/ledger/queries';
-import type { Balance } from '../../../domain/ledger/types';
-import { getMarketId } from '../../../domain/reference/marketId';
 import { PENDING_TRANSFER_STATES } from '../../../domain/transfers/transferState';
 import { readQuery, type ReadScope } from '../core/firestore';
-import { readDocumentGroups } from '../core/readDocumentGroups';
+import { readRemainingBalances } from './readRemainingBalances';
 
 type ObstacleRecords = Awaited<ReturnType<typeof readObstacleRecords>>;
 
 /** Takes from 1 to `MAX_IN_FILTER_VALUES` ids. */
 export async function readObstacleRecords(scope: ReadScope, userIds: string[]) {
-  const [allBalances, openOrders, ...transfersByState] = await Promise.all([
-    readQuery(scope, queryBalancesOfUsers(userIds)),
+  const [balances, openOrders, ...transfersByState] = await Promise.all([
+    readRemainingBalances(scope, userIds),
     readQuery(scope, queryOpenOrdersOfUsers(userIds)),
     ...PENDING_TRANSFER_STATES.map(state =>
       readQuery(scope, queryTransfersOfUsers(userIds, state)),
     ),
   ]);
-  const balances = allBalances.filter(
-    balance => getBalanceTotal(balance) !== '0',
-  );
-  const symbols = balances.map(balance => balance.symbol);
-  const marketIds = symbols.map(getMarketId);
-  // Read outside any transaction: a lock on a ticker would delay trading.
-  const listings = await readDocumentGroups(
-    { firestore: scope.firestore },
-    { assets: symbols, markets: marketIds, tickers: marketIds },
-  );
-  return {
-    ...listings,
-    balances,
-    openOrders,
-    pendingTransfers: transfersByState.flat(),
-  };
-}
-
-function classifyBalance(
-  balance: Balance,
-  { assets, markets, tickers }: ObstacleRecords,
-): RemainingBalance {
-  const { symbol } = balance;
-  const asset = assets.find(({ id }) => id === symbol);
-  if (!asset) {
-    throw new Error(`A balance must have an asset: balanceId=${balance.id}`);
-  }
-  const market = markets.find(({ id }) => id === getMarketId(symbol));
-  const ticker = tickers.find(({ id }) => id === getMarketId(symbol));
-  return {
-    symbol,
-    amount: getBalanceTotal(balance),
-    isDust: isDustBalance(balance, { asset, market, lastPrice: ticker?.last }),
-  };
+  return { balances, openOrders, pendingTransfers: transfersByState.flat() };
 }
 
 export function findDeletionObstacles(
@@ -74,7 +31,7 @@ export function findDeletionObstacles(
   return {
     balances: records.balances
       .filter(isOwned)
-      .map(balance => classifyBalance(balance, records)),
+      .map(({ symbol, amount, isDust }) => ({ symbol, amount, isDust })),
     openOrderCount: records.openOrders.filter(isOwned).length,
     pendingTransferCount: records.pendingTransfers.filter(isOwned).length,
   };

@@ -12,7 +12,7 @@ import {
 import type { CallHandler } from '../core/serverArea';
 import { runTransaction } from '../core/transaction';
 import { commitLedger, openLedger } from '../ledger/ledgerStore';
-import { readDeletionObstacles } from './deletionObstacles';
+import { readRemainingBalances } from './readRemainingBalances';
 
 interface Forfeiture {
   entryId: string;
@@ -43,8 +43,8 @@ async function assertBalancesAreDust(
   scope: ReadScope,
   { userId, balances }: Forfeiture,
 ): Promise<void> {
-  const obstacles = await readDeletionObstacles(scope, userId);
-  const matchingDust = obstacles.balances.filter(
+  const remainingBalances = await readRemainingBalances(scope, [userId]);
+  const matchingDust = remainingBalances.filter(
     ({ symbol, amount, isDust }) =>
       isDust &&
       balances.some(
