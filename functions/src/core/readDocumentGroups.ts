@@ -1,7 +1,7 @@
 import type { CollectionName, DocumentOf } from '../../../domain/contract';
 import type { ReadScope } from './firestore';
 
-type DocumentGroups<Names extends CollectionName> = {
+export type DocumentGroups<Names extends CollectionName> = {
   [Name in Names]: DocumentOf<Name>[];
 };
 

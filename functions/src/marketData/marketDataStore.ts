@@ -10,11 +10,15 @@ import type {
   Ticker,
 } from '../../../domain/marketData/types';
 import type { PriceAlertThresholds } from '../../../domain/priceAlerts/types';
+import {
+  readDocumentGroups,
+  type DocumentGroups,
+} from '../core/readDocumentGroups';
 import { setDocument, type TransactionScope } from '../core/transaction';
 import { recordPriceCrossing } from '../priceAlerts/recordPriceCrossing';
 import { advanceTicker } from './advanceTicker';
 
-/** What `readMarketData` hands to `writeMarketData`. */
+/** What `prepareMarketData` hands to `writeMarketData`. */
 export interface MarketData {
   marketId: string;
   /** Advanced to the transaction's time; absent before the first trade. */
@@ -26,20 +30,17 @@ export interface MarketData {
 }
 
 /**
- * Reads two documents in one round trip. A market's first call in each minute
- * adds one round trip for its candle pages.
+ * For a transaction that has read both collections' document of the market. A
+ * market's first call in each minute reads its candle pages.
  */
-export async function readMarketData(
-  { firestore, transaction, now }: TransactionScope,
+export async function prepareMarketData(
+  { firestore, now }: TransactionScope,
   marketId: string,
+  {
+    tickers: [storedTicker],
+    priceAlertThresholds: [alertThresholds],
+  }: DocumentGroups<'tickers' | 'priceAlertThresholds'>,
 ): Promise<MarketData> {
-  const [tickerSnapshot, thresholdsSnapshot] = await transaction.getAll(
-    firestore.collection('tickers').doc(marketId),
-    firestore.collection('priceAlertThresholds').doc(marketId),
-  );
-  const storedTicker = tickerSnapshot?.data() as Ticker | undefined;
-  const alertThresholds = thresholdsSnapshot?.data() as
-    PriceAlertThresholds | undefined;
   if (!storedTicker) {
     return { marketId, alertThresholds, isNewMinute: false, changedPages: [] };
   }
@@ -49,6 +50,17 @@ export async function readMarketData(
     isNewMinute: getOpenTime(now, '1m') > storedTicker.ts,
     ...(await advanceTicker(firestore, storedTicker, now)),
   };
+}
+
+export async function readMarketData(
+  scope: TransactionScope,
+  marketId: string,
+): Promise<MarketData> {
+  const documents = await readDocumentGroups(scope, {
+    tickers: [marketId],
+    priceAlertThresholds: [marketId],
+  });
+  return prepareMarketData(scope, marketId, documents);
 }
 
 /**

@@ -11,7 +11,10 @@ import { getLockedSymbol } from '../../../domain/trading/order/orderAmounts';
 import type { OrderBook } from '../../../domain/trading/types';
 import { readDocumentGroups } from '../core/readDocumentGroups';
 import type { TransactionScope } from '../core/transaction';
-import { readMarketData, type MarketData } from '../marketData/marketDataStore';
+import {
+  prepareMarketData,
+  type MarketData,
+} from '../marketData/marketDataStore';
 
 export interface StoredMarketSnapshot extends MarketSnapshot {
   book?: OrderBook;
@@ -37,30 +40,36 @@ export async function readMarketSnapshot(
 ): Promise<StoredMarketSnapshot | undefined> {
   const placements = commands.filter(command => command.type !== 'cancel');
   const cancellations = commands.filter(command => command.type !== 'place');
-  const [documents, marketData] = await Promise.all([
-    readDocumentGroups(scope, {
-      matchingStates: [marketId],
-      markets: [marketId],
-      orderbook: [marketId],
-      feePlans: placements.map(command => command.feePlanId),
-      balances: placements.flatMap(listLockableBalanceIds),
-      traderStates: placements.map(command => command.userId),
-      orders: [
-        ...placements.map(command => command.newOrderId),
-        ...cancellations.map(command => command.orderId),
-      ],
-    }),
-    readMarketData(scope, marketId),
-  ]);
+  const documents = await readDocumentGroups(scope, {
+    matchingStates: [marketId],
+    markets: [marketId],
+    orderbook: [marketId],
+    tickers: [marketId],
+    priceAlertThresholds: [marketId],
+    feePlans: placements.map(command => command.feePlanId),
+    balances: placements.flatMap(listLockableBalanceIds),
+    traderStates: placements.map(command => command.userId),
+    orders: [
+      ...placements.map(command => command.newOrderId),
+      ...cancellations.map(command => command.orderId),
+    ],
+  });
+  const marketData = await prepareMarketData(scope, marketId, documents);
   const {
     markets: [market],
     matchingStates: [state = createMatchingState(marketId)],
     orderbook: [book],
-    ...commandDocuments
+    feePlans,
+    balances,
+    traderStates,
+    orders,
   } = documents;
   return (
     market && {
-      ...commandDocuments,
+      feePlans,
+      balances,
+      traderStates,
+      orders,
       now: scope.now,
       market,
       state,
