@@ -1,6 +1,6 @@
 import type { CollectionName, DocumentOf } from '../contract';
 
-/** Firestore's limit for the values of an `in` or `array-contains-any` filter. */
+/** Firestore's limit for the values of an `in` filter. */
 export const MAX_IN_FILTER_VALUES = 30;
 
 type FieldName<Name extends CollectionName> = keyof DocumentOf<Name> & string;
@@ -12,11 +12,7 @@ export type QueryFilter<Name extends CollectionName> =
       operator: '==' | '<' | '<=' | '>' | '>=' | 'array-contains',
       value: FieldValue,
     ]
-  | [
-      field: FieldName<Name>,
-      operator: 'in' | 'array-contains-any',
-      values: readonly FieldValue[],
-    ];
+  | [field: FieldName<Name>, operator: 'in', values: readonly FieldValue[]];
 
 /**
  * A Firestore query as data. Each one is built by a function in

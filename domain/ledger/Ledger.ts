@@ -1,6 +1,11 @@
 import { Decimal, sumAmounts } from '../money/decimal';
 import type { EpochMs } from '../time/duration';
-import { getBalanceId, getBalanceTotal, type BalanceKey } from './accounts';
+import {
+  getBalanceId,
+  getBalanceTotal,
+  isExchangeAccount,
+  type BalanceKey,
+} from './accounts';
 import { applyBalanceChange } from './applyBalanceChange';
 import type {
   Balance,
@@ -40,6 +45,11 @@ function assertValidEntry({ id, changes }: EntryRequest): void {
 
 function isTotalChanged(posting: Posting): boolean {
   return !Decimal.add(posting.availableChange, posting.lockedChange).isZero();
+}
+
+function listCustomerIds(postings: Posting[]): string[] {
+  const userIds = new Set(postings.map(posting => posting.userId));
+  return [...userIds].filter(userId => !isExchangeAccount(userId));
 }
 
 /** The balances that one transaction has read, and the entries it posts. */
@@ -100,6 +110,7 @@ export class Ledger {
       postings,
       balanceIds: postings.map(getBalanceId),
       changedTotalBalanceIds: postings.filter(isTotalChanged).map(getBalanceId),
+      changedTotalUserIds: listCustomerIds(postings.filter(isTotalChanged)),
       sequence,
       createdAt: this.now,
     };

@@ -61,6 +61,8 @@ export interface LedgerEntry {
   balanceIds: string[];
   /** The balances whose total changed; asset history queries it. */
   changedTotalBalanceIds: string[];
+  /** The customers who own those balances; statements query it. */
+  changedTotalUserIds: string[];
   /** Strictly increases across the entries of any one balance. */
   sequence: number;
   createdAt: EpochMs;

@@ -1,4 +1,4 @@
-import type { QuerySpec } from '../core/query';
+import type { QueryFilter, QuerySpec } from '../core/query';
 import type { CalendarDate } from '../time/kst';
 
 /** A query, because a client cannot `get` an owner document that is missing. */
@@ -38,31 +38,41 @@ export interface SequenceRange {
   end: number;
 }
 
-/**
- * The entries that changed the total of any of the balances, newest first.
- * Takes at most `MAX_IN_FILTER_VALUES` ids.
- */
-export function queryChangesOfBalances(
-  balanceIds: string[],
+function queryEntriesInRange(
+  ownerFilter: QueryFilter<'ledgerEntries'>,
   { start, end }: SequenceRange,
   limit: number,
 ): QuerySpec<'ledgerEntries'> {
   return {
     collection: 'ledgerEntries',
-    filters: [
-      ['changedTotalBalanceIds', 'array-contains-any', balanceIds],
-      ['sequence', '>=', start],
-      ['sequence', '<', end],
-    ],
+    filters: [ownerFilter, ['sequence', '>=', start], ['sequence', '<', end]],
     orderBy: [['sequence', 'desc']],
     limit,
   };
 }
 
+/** The entries that changed a balance's total, newest first. */
 export function queryBalanceChanges(
   balanceId: string,
   range: SequenceRange,
   limit: number,
 ): QuerySpec<'ledgerEntries'> {
-  return queryChangesOfBalances([balanceId], range, limit);
+  return queryEntriesInRange(
+    ['changedTotalBalanceIds', 'array-contains', balanceId],
+    range,
+    limit,
+  );
+}
+
+/** The entries that changed any total of a user, newest first. */
+export function queryUserChanges(
+  userId: string,
+  range: SequenceRange,
+  limit: number,
+): QuerySpec<'ledgerEntries'> {
+  return queryEntriesInRange(
+    ['changedTotalUserIds', 'array-contains', userId],
+    range,
+    limit,
+  );
 }

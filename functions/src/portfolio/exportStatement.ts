@@ -23,7 +23,7 @@ async function readStatement(
   const balances = await readQuery(scope, queryUserBalances(userId));
   const entries = await readPeriodEntries(
     scope,
-    balances,
+    userId,
     range,
     MAX_ENTRY_COUNT,
   );

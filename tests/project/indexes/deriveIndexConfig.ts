@@ -31,7 +31,7 @@ function deriveIndexes({
   orderBy = [],
 }: AnyQuerySpec) {
   const matchFields = filters.flatMap(([fieldPath, operator]) => {
-    if (operator === 'array-contains' || operator === 'array-contains-any') {
+    if (operator === 'array-contains') {
       return [{ fieldPath, arrayConfig: 'CONTAINS' }];
     }
     if (operator === '==' || operator === 'in') {

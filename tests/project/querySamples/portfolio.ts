@@ -1,8 +1,8 @@
 import {
   queryBalanceChanges,
-  queryChangesOfBalances,
   queryLastTradingDayBefore,
   queryPortfolioHistory,
+  queryUserChanges,
   queryVerifiedUsers,
 } from '../../../domain/portfolio/queries';
 
@@ -10,14 +10,8 @@ export default {
   queryBalanceChanges: [
     queryBalanceChanges('user1_BTC', { start: 0, end: 1000 }, 30),
   ],
-  queryChangesOfBalances: [
-    queryChangesOfBalances(
-      ['user1_BTC', 'user1_KRW'],
-      { start: 0, end: 1000 },
-      30,
-    ),
-  ],
   queryLastTradingDayBefore: [queryLastTradingDayBefore('user1', '2027-01-01')],
   queryPortfolioHistory: [queryPortfolioHistory('user1')],
+  queryUserChanges: [queryUserChanges('user1', { start: 0, end: 1000 }, 30)],
   queryVerifiedUsers: [queryVerifiedUsers()],
 };
