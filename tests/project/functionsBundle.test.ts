@@ -1,8 +1,9 @@
-import { execFileSync, spawnSync } from 'node:child_process';
-import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { spawnSync } from 'node:child_process';
+import { cp, mkdir, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { callableDefinitions } from '../../domain/contract';
+import functionsPackage from '../../functions/package.json';
 import {
   creationTriggers,
   httpEndpoints,
@@ -16,17 +17,15 @@ interface DeployManifest {
   endpoints: Record<string, object>;
 }
 
-const INSTALL_TIMEOUT_MS = 300_000;
-
 let packageDirectory: string;
 
-/** As in a deploy, this fails unless the lockfile agrees with package.json. */
-function installDependencies() {
-  execFileSync(
-    'npm',
-    ['ci', '--prefer-offline', '--no-audit', '--loglevel=error'],
-    { cwd: packageDirectory },
-  );
+/** Links the declared dependencies, so that any other import fails. */
+async function linkDependencies() {
+  for (const name of Object.keys(functionsPackage.dependencies)) {
+    const linkPath = path.join(packageDirectory, 'node_modules', name);
+    await mkdir(path.dirname(linkPath), { recursive: true });
+    await symlink(path.resolve('node_modules', name), linkPath);
+  }
 }
 
 function runNode(modulePath: string, variables: object) {
@@ -45,10 +44,18 @@ beforeAll(async () => {
   packageDirectory = await mkdtemp(path.join(tmpdir(), 'naru-functions-'));
   await cp('functions', packageDirectory, { recursive: true });
   await buildFunctions(packageDirectory);
-  installDependencies();
-}, INSTALL_TIMEOUT_MS);
+  await linkDependencies();
+});
 
 afterAll(() => rm(packageDirectory, { recursive: true }));
+
+it('has a lockfile that npm ci accepts', () => {
+  const { status } = spawnSync('npm', ['ci', '--dry-run', '--offline'], {
+    cwd: packageDirectory,
+  });
+
+  expect(status).toBe(0);
+});
 
 it('has a lockfile that names no registry', async () => {
   const lockfilePath = path.join(packageDirectory, 'package-lock.json');
@@ -61,10 +68,13 @@ describe('the manifest that a deploy reads, before any setting exists', () => {
 
   beforeAll(async () => {
     const manifestPath = path.join(packageDirectory, 'manifest.json');
-    const { status, stderr } = runNode('node_modules/.bin/firebase-functions', {
-      FUNCTIONS_CONTROL_API: 'true',
-      FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath,
-    });
+    const { status, stderr } = runNode(
+      path.resolve('node_modules/.bin/firebase-functions'),
+      {
+        FUNCTIONS_CONTROL_API: 'true',
+        FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath,
+      },
+    );
     if (status !== 0) {
       throw new Error(`The bundle did not load: stderr=${stderr}`);
     }
