@@ -6,6 +6,7 @@ import type { CollectionName, DocumentOf } from '../../domain/contract';
 import type { QuerySpec } from '../../domain/core/query';
 import { RefusalError } from '../../domain/core/RefusalError';
 import type { Observer, Unsubscribe } from '../services/databaseService';
+import { watchWithRetry } from '../services/watchWithRetry';
 import type { Loadable } from './loadable';
 import { useIsOffline } from './useIsOffline';
 import { useServices } from './useServices';
@@ -15,7 +16,8 @@ const OFFLINE_ERROR = new RefusalError('offline');
 
 /**
  * Listens only while the screen is focused. The last result stays in the query
- * cache, so a screen that is opened again shows it at once.
+ * cache, so a screen that is opened again shows it at once. A listener's error
+ * stays beside that result until the reopened listener reports.
  */
 function useLiveData<Data>(
   key: string | undefined,
@@ -45,7 +47,7 @@ function useLiveData<Data>(
       clearTimeout(timer);
       setError(result);
     };
-    const unsubscribe = watch({
+    const unsubscribe = watchWithRetry(watch, {
       onData(nextData) {
         queryClient.setQueryData(['live', key], nextData);
         settle();
@@ -54,7 +56,7 @@ function useLiveData<Data>(
     });
     return () => {
       clearTimeout(timer);
-      unsubscribe?.();
+      unsubscribe();
     };
   }, [key, watch, isFocused, attemptCount, queryClient]);
 

@@ -4,6 +4,7 @@ import { toRefusalError } from '../../domain/core/RefusalError';
 import { SECOND_MS } from '../../domain/time/duration';
 import type { BiometricPrompt } from '../services/device/keychainTypes';
 import type { AppServices } from '../services/types';
+import { watchWithRetry } from '../services/watchWithRetry';
 import { createActivityTracker } from './session/activityTracker';
 import { createBiometricLockStore } from './session/biometricLockStore';
 import type { SessionState, SignOutReason } from './session/sessionState';
@@ -73,10 +74,13 @@ export function createSessionStore(services: AppServices) {
     const stopWatchingAppState = appState.watchAppState(state =>
       state === 'background' ? biometricLock.lockIfEnabled() : checkActivity(),
     );
-    const stopWatchingDocument = database.watchDocument('sessions', sessionId, {
-      onData: session => session === null && signOut('revoked'),
-      onError: handleSessionError,
-    });
+    const stopWatchingDocument = watchWithRetry(
+      observer => database.watchDocument('sessions', sessionId, observer),
+      {
+        onData: session => session === null && signOut('revoked'),
+        onError: handleSessionError,
+      },
+    );
     return () => {
       clearInterval(timer);
       stopWatchingAppState();

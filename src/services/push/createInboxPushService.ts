@@ -1,7 +1,9 @@
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 import { queryInbox } from '../../../domain/notifications/queries';
+import type { InboxNotification } from '../../../domain/notifications/types';
 import type { Unsubscribe } from '../databaseService';
 import type { AppServices } from '../types';
+import { watchWithRetry } from '../watchWithRetry';
 import { createMessageFilter } from './createMessageFilter';
 import type { PushListener, PushService } from './pushService';
 
@@ -29,11 +31,12 @@ export function createInboxPushService({
 
   function watchInbox(userId: string, listener: PushListener): Unsubscribe {
     const selectNewMessages = createMessageFilter();
-    return database.watchQuery(
-      { ...queryInbox(userId), limit: WATCHED_ROW_COUNT },
+    const query = { ...queryInbox(userId), limit: WATCHED_ROW_COUNT };
+    return watchWithRetry<InboxNotification[]>(
+      observer => database.watchQuery(query, observer),
       {
         onData: rows => selectNewMessages(rows).forEach(row => listener(row)),
-        // The session has ended; the next session starts a new listener.
+        // A retry or the next session opens a new listener.
         onError: () => undefined,
       },
     );

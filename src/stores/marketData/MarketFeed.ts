@@ -1,12 +1,12 @@
 import { HEARTBEAT_DOCUMENT_ID } from '../../../domain/core/contract';
 import { SECOND_MS } from '../../../domain/time/duration';
+import { calculateRetryDelayMs } from '../../services/calculateRetryDelayMs';
 import type { Unsubscribe } from '../../services/databaseService';
 import type { AppServices } from '../../services/types';
 import type { MarketDataState } from './marketDataState';
 
 const HEARTBEAT_DELAY_MS = 5 * SECOND_MS;
 const STALE_TIMEOUT_MS = 10 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 const COLLECTIONS = ['assets', 'markets', 'feePlans', 'tickers'] as const;
 
@@ -96,11 +96,7 @@ export class MarketFeed {
   }
 
   private scheduleRetry(): void {
-    const delayMs = Math.min(
-      SECOND_MS * 2 ** this.retryCount,
-      MAX_RETRY_DELAY_MS,
-    );
-    this.startTimer(delayMs, () => {
+    this.startTimer(calculateRetryDelayMs(this.retryCount), () => {
       this.retryCount += 1;
       void this.services.database.reconnect();
       this.subscribe();

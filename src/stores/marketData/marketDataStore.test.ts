@@ -1,13 +1,19 @@
+import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
 import type { Observer } from '../../services/databaseService';
 import type { AppServices } from '../../services/types';
 import { createMarketDataStore } from './marketDataStore';
 
 function createStoreWithListeners() {
   const observers = new Map<string, Observer<object[]>>();
+  const { appState, connectivity } = createFakeDeviceServices();
+  const reconnect = jest.fn();
   const store = createMarketDataStore({
+    appState,
+    connectivity,
     clock: Date,
     storage: { setItem: jest.fn() },
     database: {
+      reconnect,
       watchQuery(
         { collection }: { collection: string },
         observer: Observer<object[]>,
@@ -17,7 +23,7 @@ function createStoreWithListeners() {
       },
     },
   } as unknown as AppServices);
-  return { store, observers };
+  return { store, observers, appState, reconnect };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -52,4 +58,29 @@ it('keeps the identity of a document that is sent again unchanged', () => {
   observers.get('tickers')?.onData([{ ...ticker }]);
 
   expect(store.getState().tickers.btc_krw).toBe(ticker);
+});
+
+describe('in the background', () => {
+  function startStoreInBackground() {
+    const context = createStoreWithListeners();
+    context.store.start();
+    context.store.retainFeed();
+    context.appState.setAppState('background');
+    return context;
+  }
+
+  it('holds no listener', () => {
+    const { observers } = startStoreInBackground();
+
+    expect(observers.size).toBe(0);
+  });
+
+  it('resubscribes on a new connection on return to the foreground', () => {
+    const { observers, appState, reconnect } = startStoreInBackground();
+
+    appState.setAppState('active');
+
+    expect(reconnect).toHaveBeenCalledTimes(1);
+    expect(observers.has('tickers')).toBe(true);
+  });
 });

@@ -1,4 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import type { CollectionName } from '../../../domain/contract';
+import {
+  injectListenerFaults,
+  type ListenerFaults,
+} from '../../support/injectListenerFaults';
 import { launchApp } from '../../support/launchApp';
 import {
   observeDatabase,
@@ -27,4 +32,42 @@ it('keeps only the session listener when every data screen is hidden', async () 
   await waitFor(() =>
     expect(usage.listWatchedCollections()).toEqual(['sessions']),
   );
+});
+
+describe('the order ticket', () => {
+  const PAUSED_MESSAGE = 'Orders are paused until prices are live again.';
+  let faults: ListenerFaults;
+
+  async function openTicket(targetCollection: CollectionName) {
+    await launchApp({
+      user: await exchange.createUser(),
+      configure: services =>
+        (faults = injectListenerFaults(services, targetCollection)),
+    });
+    await pressControl(/^Bitcoin, /);
+    await pressControl('Buy');
+    await screen.findByLabelText('Confirm buy');
+  }
+
+  it.each(['orderbook', 'balances', 'orders'] as const)(
+    'cannot confirm while its %s listener fails',
+    async collection => {
+      await openTicket(collection);
+
+      faults.startFailures();
+
+      expect(await screen.findByText(PAUSED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.queryByLabelText('Confirm buy')).toBeNull();
+    },
+  );
+
+  it('can confirm again once a failed listener has reopened', async () => {
+    await openTicket('orderbook');
+    faults.startFailures();
+    await screen.findByText(PAUSED_MESSAGE);
+
+    faults.stopFailures();
+
+    expect(await screen.findByLabelText('Confirm buy')).toBeOnTheScreen();
+  });
 });

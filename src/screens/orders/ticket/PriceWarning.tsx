@@ -22,7 +22,7 @@ export function PriceWarning({
   onEdit,
 }: PriceWarningProps) {
   const { t } = useTranslation();
-  const block = useTradingBlock(context.market);
+  const block = useTradingBlock(context);
   const referencePrice = terms?.stopPrice ?? context.lastPrice;
   const expectedPrice = terms?.stopLimitPrice ?? preview?.avgFillPrice;
   return (

@@ -34,7 +34,7 @@ export function TicketForm({
 }: TicketFormProps) {
   const { t } = useTranslation();
   const editor = useFieldEditor(form);
-  const block = useTradingBlock(form.context.market);
+  const block = useTradingBlock(form.context);
   // A short screen fits the keypad or the summary, so it shows them in turn.
   const isCompact = useIsCompactScreen();
   const [isReviewing, setIsReviewing] = useState(false);

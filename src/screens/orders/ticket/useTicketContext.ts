@@ -13,11 +13,16 @@ import { useUserId } from '../../../hooks/useSession';
 import { useMarketOrders } from '../useMarketOrders';
 import type { TicketRequest } from './ticketRequest';
 
+export interface LiveTicketContext extends TicketContext {
+  /** The book, user, balances or orders may be out of date. */
+  hasListenerError?: boolean;
+}
+
 /** The live data that an order is previewed against. A visitor has no funds. */
 export function useTicketContext({
   marketId,
   replacedOrder,
-}: TicketRequest): Loadable<TicketContext> {
+}: TicketRequest): Loadable<LiveTicketContext> {
   const userId = useUserId();
   const user = useCurrentUser();
   const balances = useBalances();
@@ -46,6 +51,7 @@ export function useTicketContext({
           replacedOrder:
             openOrders.data?.find(order => order.id === replacedOrder?.id) ??
             replacedOrder,
+          hasListenerError: sources.some(source => source.error),
         }
       : undefined,
   );

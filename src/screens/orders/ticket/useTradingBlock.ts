@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { findAccessRefusal } from '../../../../domain/core/access';
-import type { Market } from '../../../../domain/reference/types';
 import type { IconName } from '../../../components/Icon';
 import type { LabelledAction } from '../../../components/Notice';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useMarketData } from '../../../hooks/useMarketData';
 import { translateErrorCode } from '../../../i18n/translateError';
+import type { LiveTicketContext } from './useTicketContext';
 
 interface TradingBlock {
   icon: IconName;
@@ -15,7 +15,10 @@ interface TradingBlock {
 }
 
 /** Returns what must change before this user can send any order, if anything. */
-export function useTradingBlock(market: Market): TradingBlock | undefined {
+export function useTradingBlock({
+  market,
+  hasListenerError,
+}: LiveTicketContext): TradingBlock | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser().data;
@@ -63,7 +66,7 @@ export function useTradingBlock(market: Market): TradingBlock | undefined {
       message: t('ticket.errors.market_halted'),
     };
   }
-  return isLive
+  return isLive && !hasListenerError
     ? undefined
     : { icon: 'wifi-off', message: t('ticket.blocks.offline') };
 }
