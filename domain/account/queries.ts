@@ -3,12 +3,14 @@ import type { QuerySpec } from '../core/query';
 import type { EpochMs } from '../time/duration';
 import type { TransferState } from '../transfers/types';
 
-/** The collections whose documents each belong to one user. */
-export type UserCollection = {
-  [Name in CollectionName]: DocumentOf<Name> extends { userId: string }
-    ? Name
-    : never;
-}[Exclude<CollectionName, 'balances'>];
+/** The collections whose documents name their user in `userId`. */
+export type UserCollection =
+  | 'payouts'
+  | {
+      [Name in CollectionName]: DocumentOf<Name> extends { userId: string }
+        ? Name
+        : never;
+    }[Exclude<CollectionName, 'balances'>];
 
 export function queryUserRecords(
   collection: UserCollection,

@@ -34,7 +34,7 @@ async function startClosure(scope: TransactionScope, userId: string) {
 async function applyClosureRule(
   dependencies: ServerDependencies,
   userId: string,
-  { collection, archiveAs }: ClosureRule,
+  { collection, archiveAs, isExempt }: ClosureRule,
 ) {
   const removeRecords = (records: { id: string }[]) =>
     runTransaction(dependencies, scope => {
@@ -47,8 +47,9 @@ async function applyClosureRule(
     });
   const query = queryUserRecords(collection, userId);
   for await (const page of readPages(dependencies, query, QUERY_PAGE_SIZE)) {
+    const records = page.filter(record => !isExempt?.(record));
     await Promise.all(
-      splitIntoChunks(page, ARCHIVE_PAGE_SIZE).map(removeRecords),
+      splitIntoChunks(records, ARCHIVE_PAGE_SIZE).map(removeRecords),
     );
   }
 }

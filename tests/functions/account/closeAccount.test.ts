@@ -1,6 +1,7 @@
 import { fundAccount } from '../../../dev/accounts/fundAccount';
 import { issueMfaCode } from '../../../dev/accounts/issueMfaCode';
 import { collectionDefinitions } from '../../../domain/contract';
+import type { Payout } from '../../../domain/transfers/custodyTypes';
 import { deleteExpiredArchive } from '../../../functions/src/account/archive';
 import { closeAccount } from '../../../functions/src/account/closeAccount';
 import { setUpHostedExchange } from '../../support/setUpHostedExchange';
@@ -95,6 +96,28 @@ it('archives more records than one transaction holds', async () => {
       'fills',
     ]),
   ).toHaveLength(201);
+});
+
+describe('payouts', () => {
+  async function closeAccountWithPayout(kind: Payout['kind']) {
+    await storeRecord('payouts');
+    await exchange.updateDocument('payouts', user.userId, { kind });
+    await requestDeletion();
+    await closeUserAccount();
+  }
+
+  it("moves a withdrawal's payout to the archive for 15 years", async () => {
+    await closeAccountWithPayout('withdrawal');
+
+    expect(await exchange.readDocuments('payouts')).toEqual([]);
+    expect(await readRetentionYear('payouts')).toBe(2045);
+  });
+
+  it("keeps a deposit's return payout", async () => {
+    await closeAccountWithPayout('deposit_return');
+
+    expect(await exchange.readDocuments('payouts')).toHaveLength(1);
+  });
 });
 
 describe('a closed account', () => {
