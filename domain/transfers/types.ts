@@ -109,16 +109,13 @@ export interface WithdrawalHold {
   endsAt: EpochMs;
 }
 
-/** What a user can withdraw of one asset, before any input. */
+/** What restricts a user's withdrawals of one asset, besides the balance. */
 export interface WithdrawalStatus {
-  /** The largest `amount` that the balance allows, or 0 below the minimum. */
-  maxAmount: DecimalString;
   /** Won value that can still leave before the 24-hour total needs review. */
   reviewAllowanceKrw: DecimalString;
   /** Staff or monitoring have paused this asset's withdrawals. */
   isPaused: boolean;
   hold?: WithdrawalHold;
-  mfaLockedUntil?: EpochMs;
 }
 
 export interface WithdrawalQuote {

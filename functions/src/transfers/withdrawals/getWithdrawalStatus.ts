@@ -1,4 +1,3 @@
-import { calculateMaxWithdrawal } from '../../../../domain/transfers/withdrawalAmount';
 import { calculateReviewAllowance } from '../../../../domain/transfers/withdrawalReview';
 import type { CallHandler } from '../../core/serverArea';
 import { readWithdrawalLimits } from './withdrawalLimits';
@@ -9,9 +8,7 @@ export const getWithdrawalStatus: CallHandler<'getWithdrawalStatus'> = async (
 ) => {
   const { user } = context.caller;
   const limits = await readWithdrawalLimits(context, user, symbol);
-  const { actionMfaLockedUntil = 0 } = user;
   return {
-    maxAmount: calculateMaxWithdrawal(limits.asset, limits.available),
     reviewAllowanceKrw: calculateReviewAllowance({
       symbol,
       rollingTotalKrw: limits.rollingTotalKrw,
@@ -20,7 +17,5 @@ export const getWithdrawalStatus: CallHandler<'getWithdrawalStatus'> = async (
     }),
     isPaused: limits.isPaused,
     hold: limits.hold,
-    mfaLockedUntil:
-      actionMfaLockedUntil > limits.now ? actionMfaLockedUntil : undefined,
   };
 };
