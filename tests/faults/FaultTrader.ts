@@ -1,36 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import { issueMfaCode } from '../../dev/accounts/issueMfaCode';
+import { generateAddress } from '../../dev/addresses/generateAddress';
 import type { Random } from '../../dev/random/createSeededRandom';
-import { createCallFunction } from '../../dev/server/createCallFunction';
 import {
   createBankDepositEvent,
   createCoinDepositEvent,
-  generateTransactionId,
 } from '../../dev/transfers/depositEvents';
-import { postTransferEvent } from '../../dev/transfers/postTransferEvent';
-import type { CallFunction } from '../../domain/contract';
+import type { RequestOf } from '../../domain/contract';
 import { getBalanceId } from '../../domain/ledger/accounts';
+import { DEFAULT_FEE_PLAN_ID } from '../../domain/reference/initialFeePlans';
 import { INITIAL_MARKETS } from '../../domain/reference/initialMarkets';
-import type { TransferEventInput } from '../../domain/transfers/transferEvent';
-import type { Transfer, TransferState } from '../../domain/transfers/types';
-import type { TestExchange, TestUser } from '../support/TestExchange';
+import type { TestUser } from '../support/TestExchange';
 import {
   CommandGenerator,
   drawItem,
 } from '../support/trading/CommandGenerator';
-import type { Acknowledgements } from './acknowledgements';
-import type { LossyClient } from './LossyClient';
+import type { FaultContext } from './faultContext';
+import { postEvents } from './postEvents';
+import {
+  SCENARIOS_WITH_REVIEW,
+  SCENARIOS_WITHOUT_REVIEW,
+} from './withdrawalScenarios';
 
 /** Small enough that some orders exceed them. */
 export const INITIAL_BALANCES = { KRW: '20000000', BTC: '0.1', ZIL: '2000000' };
 
 const MARKETS = INITIAL_MARKETS.filter(({ base }) => base in INITIAL_BALANCES);
 
-export interface FaultContext {
-  exchange: TestExchange;
-  client: LossyClient;
-  acknowledgements: Acknowledgements;
-}
+type WithdrawalTerms = Omit<
+  RequestOf<'requestWithdrawal'>,
+  'idempotencyKey' | 'mfaCode'
+>;
 
 /** One user, who retries each command until it is acknowledged, and records it. */
 export class FaultTrader {
@@ -38,6 +38,7 @@ export class FaultTrader {
   private readonly user: TestUser;
   private readonly random: Random;
   private readonly generators: CommandGenerator[];
+  private feePlanId: string = DEFAULT_FEE_PLAN_ID;
 
   constructor(context: FaultContext, user: TestUser, random: Random) {
     this.context = context;
@@ -52,25 +53,30 @@ export class FaultTrader {
   }
 
   async sendOrderCommands(commandCount: number): Promise<void> {
-    const { createdOrders, finishedOrders } = this.context.acknowledgements;
+    const { createdOrders, finishedOrders, orderPlans } =
+      this.context.acknowledgements;
     const commands = Array.from({ length: commandCount }, () =>
       drawItem(this.random, this.generators).drawCommand(),
     );
-    const { results } = await this.sendCall(call =>
+    const { results } = await this.context.client.sendCall(this.user, call =>
       call('executeOrderCommands', { commands }),
     );
     results.forEach((result, index) => {
-      const orders =
-        commands[index]?.type === 'cancel' ? finishedOrders : createdOrders;
-      if ('order' in result) {
-        orders.push(result.order);
+      if (!('order' in result)) {
+        return;
+      }
+      if (commands[index]?.type === 'cancel') {
+        finishedOrders.push(result.order);
+      } else {
+        createdOrders.push(result.order);
+        orderPlans.push({ id: result.order.id, feePlanId: this.feePlanId });
       }
     });
   }
 
-  async depositWon(): Promise<void> {
+  async depositKrw(): Promise<void> {
     const event = createBankDepositEvent(this.user, '300000');
-    await this.postEvents([event, event]);
+    await postEvents(this.context, [event, event]);
     this.recordDeposit('KRW', event.amount);
   }
 
@@ -83,80 +89,70 @@ export class FaultTrader {
       .map(confirmations => ({ confirmations, sortKey: this.random() }))
       .sort((a, b) => a.sortKey - b.sortKey)
       .map(({ confirmations }) => ({ ...event, confirmations }));
-    await this.postEvents(shuffledEvents);
+    await postEvents(this.context, shuffledEvents);
     this.recordDeposit('BTC', event.amount);
   }
 
   /** Deposits first, so that the withdrawal is always funded. */
-  async withdrawWon(): Promise<void> {
-    await this.depositWon();
-    const { exchange, acknowledgements } = this.context;
-    const request = {
+  async withdrawKrw(): Promise<void> {
+    await this.depositKrw();
+    await this.runWithdrawal({
       symbol: 'KRW',
       amount: '200000',
       quotedFee: '1000',
-      idempotencyKey: randomUUID(),
-    };
-    const transfer = await this.sendCall(async call =>
-      call('requestWithdrawal', {
-        ...request,
-        mfaCode: await issueMfaCode(exchange.dependencies, this.user),
-      }),
-    );
-    const state = drawItem<TransferState>(this.random, [
-      'requested',
-      'cancelled',
-      'completed',
-      'rejected',
-    ]);
-    await this.advanceWithdrawal(transfer, state);
-    acknowledgements.withdrawals.push({ id: transfer.id, state });
-  }
-
-  async switchFeePlan(): Promise<void> {
-    const { feePlanId } = await this.sendCall(call =>
-      call('switchFeePlan', { feePlanId: 'reward' }),
-    );
-    this.context.acknowledgements.planSwitches.push({
-      id: this.user.userId,
-      feePlanId,
     });
   }
 
-  private async advanceWithdrawal({ id }: Transfer, state: TransferState) {
-    const claim = {
-      type: 'payout_claim',
-      payoutId: id,
-      claimId: randomUUID(),
-    } as const;
-    const sent = {
-      ...claim,
-      type: 'payout_sent',
-      transactionId: generateTransactionId('bank'),
-    } as const;
-    const failed = { ...claim, type: 'payout_failed' } as const;
-    if (state === 'cancelled') {
-      await this.sendCall(call => call('cancelWithdrawal', { transferId: id }));
-    } else if (state === 'completed') {
-      await this.postEvents([claim, sent, claim, sent]);
-    } else if (state === 'rejected') {
-      await this.postEvents([claim, failed, claim, failed]);
-    }
+  /** Deposits first. The address is new, so staff must review the withdrawal. */
+  async withdrawCoins(): Promise<void> {
+    await this.depositCoins();
+    await this.runWithdrawal({
+      symbol: 'BTC',
+      amount: '0.002',
+      quotedFee: '0.0005',
+      address: generateAddress('bitcoin', randomUUID()),
+    });
   }
 
-  private sendCall<Response>(send: (call: CallFunction) => Promise<Response>) {
-    return this.context.client.sendUntilAcknowledged(functionsUrl =>
-      send(createCallFunction(functionsUrl, this.user.idToken)),
+  async switchFeePlan(): Promise<void> {
+    const { exchange, client, acknowledgements } = this.context;
+    const { userId } = this.user;
+    const feePlanId = this.feePlanId === 'reward' ? 'low_fee' : 'reward';
+    // Ends the 24-hour cooldown of the previous switch.
+    await client.sendUntilAcknowledged(() =>
+      exchange.updateDocument('users', userId, { feePlanChangedAt: 0 }),
     );
+    await client.sendCall(this.user, call =>
+      call('switchFeePlan', { feePlanId }),
+    );
+    this.feePlanId = feePlanId;
+    acknowledgements.planSwitches.push({ id: userId, feePlanId });
   }
 
-  private async postEvents(events: TransferEventInput[]): Promise<void> {
-    const { dependencies } = this.context.exchange;
-    for (const event of events) {
-      await this.context.client.sendUntilAcknowledged(functionsUrl =>
-        postTransferEvent({ functionsUrl, dependencies }, event),
-      );
+  /** Requests a withdrawal, and takes it through a random scenario. */
+  private async runWithdrawal(terms: WithdrawalTerms): Promise<void> {
+    const { context, user } = this;
+    const idempotencyKey = randomUUID();
+    const transfer = await context.client.sendCall(user, async call =>
+      call('requestWithdrawal', {
+        ...terms,
+        idempotencyKey,
+        mfaCode: await issueMfaCode(context.exchange.dependencies, user),
+      }),
+    );
+    const { steps, expectedState } = drawItem(
+      this.random,
+      transfer.state === 'under_review'
+        ? SCENARIOS_WITH_REVIEW
+        : SCENARIOS_WITHOUT_REVIEW,
+    );
+    for (const runStep of steps) {
+      await runStep({ ...context, user, transfer });
     }
+    context.acknowledgements.withdrawals.push({
+      id: transfer.id,
+      state: expectedState,
+    });
   }
 
   private recordDeposit(symbol: string, amount: string): void {

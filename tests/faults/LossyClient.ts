@@ -1,8 +1,10 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Random } from '../../dev/random/createSeededRandom';
-import type { ErrorCode } from '../../domain/contract';
+import { createCallFunction } from '../../dev/server/createCallFunction';
+import type { CallFunction, ErrorCode } from '../../domain/contract';
 import { RefusalError } from '../../domain/core/RefusalError';
 import { MINUTE_MS } from '../../domain/time/duration';
+import type { TestSession } from '../support/TestExchange';
 import { drawItem } from '../support/trading/CommandGenerator';
 import type { RestartableServer } from './startRestartableServer';
 
@@ -53,6 +55,16 @@ export class LossyClient {
     }
     throw new Error(
       `A request was never acknowledged: retryCounts=${JSON.stringify(this.retryCounts)}`,
+    );
+  }
+
+  /** Repeats a call of the session's user until it is acknowledged. */
+  sendCall<Response>(
+    { idToken }: TestSession,
+    send: (call: CallFunction) => Promise<Response>,
+  ): Promise<Response> {
+    return this.sendUntilAcknowledged(functionsUrl =>
+      send(createCallFunction(functionsUrl, idToken)),
     );
   }
 

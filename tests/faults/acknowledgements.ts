@@ -6,6 +6,9 @@ import type { Transfer } from '../../domain/transfers/types';
 import { compareSums, type KeyedAmount } from '../support/trading/compareSums';
 import type { StoredRecords } from '../support/trading/tradingRecords';
 
+/** `id` is that of a user or of an order. */
+type PlanAssignment = Pick<User | Order, 'id' | 'feePlanId'>;
+
 /** What the servers told the clients. */
 export interface Acknowledgements {
   /** One for each place or amend command that stored an order. */
@@ -15,12 +18,19 @@ export interface Acknowledgements {
   /** By balance id. */
   deposits: KeyedAmount[];
   withdrawals: Pick<Transfer, 'id' | 'state'>[];
-  planSwitches: Pick<User, 'id' | 'feePlanId'>[];
+  /** The withdrawals that staff approved or rejected. */
+  reviewedTransferIds: string[];
+  /** Oldest first. */
+  planSwitches: PlanAssignment[];
+  /** Each created order, with the plan that its user had last been told. */
+  orderPlans: PlanAssignment[];
 }
 
 export interface FaultRecords extends StoredRecords {
   users: User[];
   unsentMailCount: number;
+  /** The `recordId` of each audit log entry. */
+  auditedRecordIds: string[];
 }
 
 export function createAcknowledgements(): Acknowledgements {
@@ -29,7 +39,9 @@ export function createAcknowledgements(): Acknowledgements {
     finishedOrders: [],
     deposits: [],
     withdrawals: [],
+    reviewedTransferIds: [],
     planSwitches: [],
+    orderPlans: [],
   };
 }
 
@@ -111,16 +123,41 @@ function checkWithdrawals(
   );
 }
 
+function checkReviews(
+  { auditedRecordIds }: FaultRecords,
+  { reviewedTransferIds }: Acknowledgements,
+) {
+  return compareKeys(
+    'A review is not in the audit log exactly once',
+    auditedRecordIds,
+    reviewedTransferIds,
+  );
+}
+
+const getPlanKey = ({ id, feePlanId }: PlanAssignment) => `${id}.${feePlanId}`;
+
 function checkPlanSwitches(
   { users }: FaultRecords,
   { planSwitches }: Acknowledgements,
 ) {
-  const getKey = ({ id, feePlanId }: Pick<User, 'id' | 'feePlanId'>) =>
-    `${id}.${feePlanId}`;
+  const latestSwitches = new Map(
+    planSwitches.map(planSwitch => [planSwitch.id, planSwitch]),
+  );
   return compareKeys(
-    'A fee plan differs from its acknowledged switch',
-    users.filter(user => user.feePlanChangedAt !== undefined).map(getKey),
-    planSwitches.map(getKey),
+    'A fee plan differs from its last acknowledged switch',
+    users.filter(user => user.feePlanChangedAt !== undefined).map(getPlanKey),
+    [...latestSwitches.values()].map(getPlanKey),
+  );
+}
+
+function checkOrderPlans(
+  { orders }: FaultRecords,
+  { orderPlans }: Acknowledgements,
+) {
+  return compareKeys(
+    'An order is not on the plan that was in force at its placement',
+    orders.map(getPlanKey),
+    orderPlans.map(getPlanKey),
   );
 }
 
@@ -145,7 +182,9 @@ export function findAcknowledgementViolations(
     checkOrderProgress,
     checkDeposits,
     checkWithdrawals,
+    checkReviews,
     checkPlanSwitches,
+    checkOrderPlans,
     checkUnsentMail,
   ].flatMap(check => check(records, acknowledgements));
 }

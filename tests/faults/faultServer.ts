@@ -27,12 +27,22 @@ const MIN_CRASH_WRITE_COUNT = 4;
 
 const MAIL_INTERVAL_MS = 5000;
 
+/** A failed request has no response, so it is pending only for this long. */
+const PENDING_BEGIN_TIMEOUT_MS = 5000;
+
 const options = receiveServerOptions<FaultServerOptions>();
 const openTransactionIds = new Set<string>();
+/** Requests that begin a transaction whose id has not arrived yet. */
+const pendingBegins = new Set<object>();
 let armedCrashPoint: CrashPoint | undefined;
 
+/** A pending begin defers the crash, because a rollback needs its id. */
 function crashIfArmed(crashPoint: CrashPoint, writeCount: number): void {
-  if (armedCrashPoint === crashPoint && writeCount >= MIN_CRASH_WRITE_COUNT) {
+  if (
+    armedCrashPoint === crashPoint &&
+    writeCount >= MIN_CRASH_WRITE_COUNT &&
+    pendingBegins.size === 0
+  ) {
     writeFileSync(
       options.openTransactionsFile,
       JSON.stringify([...openTransactionIds]),
@@ -43,13 +53,16 @@ function crashIfArmed(crashPoint: CrashPoint, writeCount: number): void {
 
 const toBase64 = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64');
 
-const observeCall: FirestoreObserver = (
-  methodName,
-  { transaction, writes = [] },
-) => {
+const observeCall: FirestoreObserver = (methodName, request) => {
+  const { transaction, newTransaction, writes = [] } = request;
   crashIfArmed('before_commit', writes.length);
+  if (newTransaction) {
+    pendingBegins.add(request);
+    setTimeout(() => pendingBegins.delete(request), PENDING_BEGIN_TIMEOUT_MS);
+  }
   return response => {
     if (response.transaction?.length) {
+      pendingBegins.delete(request);
       openTransactionIds.add(toBase64(response.transaction));
     }
     if (transaction && ['Commit', 'Rollback'].includes(methodName)) {

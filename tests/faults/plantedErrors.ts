@@ -18,7 +18,7 @@ function changeFirstMatch<Item>(
   );
 }
 
-function addOneWon({ balances }: FaultRecords) {
+function addOneKrw({ balances }: FaultRecords) {
   return {
     balances: changeFirstMatch(
       balances,
@@ -31,9 +31,9 @@ function addOneWon({ balances }: FaultRecords) {
 const PLANTED_ERRORS: PlantedError[] = [
   {
     expectedViolation: 'A balance differs from a replay',
-    plantError: addOneWon,
+    plantError: addOneKrw,
   },
-  { expectedViolation: 'An asset is not conserved', plantError: addOneWon },
+  { expectedViolation: 'An asset is not conserved', plantError: addOneKrw },
   {
     expectedViolation: 'An order is not stored exactly once',
     plantError: ({ orders }) => ({ orders: orders.slice(1) }),

@@ -18,7 +18,7 @@ import {
   findAcknowledgementViolations,
   type FaultRecords,
 } from './acknowledgements';
-import type { FaultContext } from './FaultTrader';
+import type { FaultContext } from './faultContext';
 import { LossyClient } from './LossyClient';
 import { findUndetectedErrors } from './plantedErrors';
 import { runLoad } from './runLoad';
@@ -63,13 +63,15 @@ async function startServers(projectId: string) {
 }
 
 async function findFailures({ exchange, acknowledgements }: FaultContext) {
+  const auditLog = await exchange.readDocuments('auditLog');
   const records: FaultRecords = {
     ...(await readStoredRecords(exchange)),
     users: await exchange.readDocuments('users'),
     unsentMailCount: (await exchange.readDocuments('mailOutbox')).length,
+    auditedRecordIds: auditLog.flatMap(({ recordId }) => recordId ?? []),
   };
   console.log(
-    `Checking: orderCount=${records.orders.length}, fillCount=${records.fills.length}, transferCount=${records.transfers.length}`,
+    `Checking: orderCount=${records.orders.length}, fillCount=${records.fills.length}, transferCount=${records.transfers.length}, reviewCount=${acknowledgements.reviewedTransferIds.length}, planSwitchCount=${acknowledgements.planSwitches.length}`,
   );
   const findViolations = (candidate: FaultRecords) => [
     ...findStoredViolations(candidate),
@@ -91,6 +93,7 @@ async function main() {
     exchange,
     client,
     acknowledgements: createAcknowledgements(),
+    staff: await exchange.createUser({ role: 'staff' }),
   };
 
   await runLoad(context, servers, {

@@ -1,10 +1,7 @@
 import { createSeededRandom } from '../../dev/random/createSeededRandom';
 import { setUpDeposits } from '../../dev/transfers/setUpDeposits';
-import {
-  FaultTrader,
-  INITIAL_BALANCES,
-  type FaultContext,
-} from './FaultTrader';
+import type { FaultContext } from './faultContext';
+import { FaultTrader, INITIAL_BALANCES } from './FaultTrader';
 import type { RestartableServer } from './startRestartableServer';
 
 interface LoadPlan {
@@ -15,10 +12,17 @@ interface LoadPlan {
   killCount: number;
 }
 
-const TRANSFER_ACTIONS = ['depositWon', 'depositCoins', 'withdrawWon'] as const;
-
-/** A trader makes a transfer in every fourth round. */
-const ROUNDS_PER_TRANSFER = 4;
+/** What a trader does before its orders, in consecutive rounds. */
+const ACTION_CYCLE = [
+  'depositKrw',
+  'switchFeePlan',
+  'withdrawCoins',
+  'switchFeePlan',
+  'depositCoins',
+  'switchFeePlan',
+  'withdrawKrw',
+  'switchFeePlan',
+] as const;
 
 async function createTraders(context: FaultContext, plan: LoadPlan) {
   const traders: FaultTrader[] = [];
@@ -44,24 +48,17 @@ async function runRound(
   roundIndex: number,
   { commandsPerCall }: LoadPlan,
 ): Promise<number> {
-  let commandCount = traders.length * commandsPerCall;
   await Promise.all(
     traders.map(async (trader, traderIndex) => {
-      const turn = roundIndex + traderIndex;
-      const action = TRANSFER_ACTIONS[turn % TRANSFER_ACTIONS.length];
-      if (action && turn % ROUNDS_PER_TRANSFER === 0) {
+      const action =
+        ACTION_CYCLE[(roundIndex + traderIndex) % ACTION_CYCLE.length];
+      if (action) {
         await trader[action]();
-        commandCount++;
-      }
-      // A plan can be switched once a day.
-      if (roundIndex === traderIndex) {
-        await trader.switchFeePlan();
-        commandCount++;
       }
       await trader.sendOrderCommands(commandsPerCall);
     }),
   );
-  return commandCount;
+  return traders.length * (commandsPerCall + 1);
 }
 
 /** Runs rounds until the plan's commands and kills are done. */

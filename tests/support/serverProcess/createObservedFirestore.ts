@@ -7,6 +7,7 @@ interface FirestoreMessage {
   document?: unknown;
   writes?: unknown[];
   transaction?: Uint8Array;
+  newTransaction?: unknown;
 }
 
 /** Called as an RPC starts. Returns a listener for each of its responses. */
