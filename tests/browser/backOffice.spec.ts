@@ -91,20 +91,33 @@ test('recovering a deleted sign-in sends a password link', async ({
   );
 });
 
-test('a typed reason survives a failed call and the Escape key', async ({
-  page,
-  exchange,
-}) => {
-  await page.route('**/freezeCustomer', route => route.abort());
-  await openBackOffice(page, exchange, staff, `/customers/${customer.userId}`);
-  await page.getByRole('button', { name: 'Freeze account' }).click();
-  await page.getByLabel('Reason').fill('Phone stolen');
+test.describe('a typed reason', () => {
+  test.beforeEach(async ({ page, exchange }) => {
+    await openBackOffice(
+      page,
+      exchange,
+      staff,
+      `/customers/${customer.userId}`,
+    );
+    await page.getByRole('button', { name: 'Freeze account' }).click();
+    await page.getByLabel('Reason').fill('Phone stolen');
+  });
 
-  await pressDialogButton(page, 'Freeze account');
-  await expect(page.getByText('The server did not answer')).toBeVisible();
-  await page.keyboard.press('Escape');
+  test('survives a failed call', async ({ page }) => {
+    await page.route('**/freezeCustomer', route => route.abort());
 
-  await expect(page.getByLabel('Reason')).toHaveValue('Phone stolen');
+    await pressDialogButton(page, 'Freeze account');
+
+    await expect(page.getByText('The server did not answer')).toBeVisible();
+    await expect(page.getByLabel('Reason')).toHaveValue('Phone stolen');
+  });
+
+  test('survives the Escape key', async ({ page }) => {
+    await page.keyboard.press('Escape');
+
+    await expect(page.getByLabel('Reason')).toBeVisible();
+    await expect(page.getByLabel('Reason')).toHaveValue('Phone stolen');
+  });
 });
 
 test('deciding a request that was just cancelled says so', async ({

@@ -1,8 +1,10 @@
 import { expect, test } from '../support/browser/fixtures';
-import { DESKTOP_VIEWPORT } from '../support/browser/playwrightOptions';
+import {
+  DESKTOP_VIEWPORT,
+  FIRST_LOAD_TIMEOUT_MS,
+} from '../support/browser/playwrightOptions';
 
-/** The first load waits for Vite to bundle the dependencies. */
-test.use({ viewport: DESKTOP_VIEWPORT, actionTimeout: 150_000 });
+test.use({ viewport: DESKTOP_VIEWPORT, actionTimeout: FIRST_LOAD_TIMEOUT_MS });
 
 test("a deposit from the dev panel is announced in the panel's preview", async ({
   exchange,

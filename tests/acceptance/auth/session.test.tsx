@@ -1,11 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { MINUTE_MS } from '../../../domain/time/duration';
 import { launchApp, type LaunchedApp } from '../../support/launchApp';
 import { pressControl } from '../../support/phoneActions';
 import { setUpEmulatorExchange } from '../../support/setUpEmulatorExchange';
 import type { TestUser } from '../../support/TestExchange';
 import { pasteValidCode, submitPassword } from './authActions';
-
-const MINUTE_MS = 60_000;
 
 const exchange = setUpEmulatorExchange();
 let user: TestUser;
@@ -88,6 +93,18 @@ it('counts the idle time from the last touch', () => {
   returnFromBackground(29 * MINUTE_MS);
 
   expect(screen.getByText(user.email)).toBeOnTheScreen();
+});
+
+it('counts the idle time from the last typed character', async () => {
+  await app.navigate('Tabs', { screen: 'Markets' });
+  const searchField = await screen.findByLabelText('Search name or symbol');
+  returnFromBackground(20 * MINUTE_MS);
+  await userEvent.type(searchField, 'b', { skipPress: true });
+
+  returnFromBackground(20 * MINUTE_MS);
+
+  await app.navigate('Tabs', { screen: 'Account' });
+  expect(await screen.findByText(user.email)).toBeOnTheScreen();
 });
 
 it('extends the session on the server after a touch', async () => {

@@ -90,6 +90,18 @@ describe('in an active season', () => {
     ).toBeOnTheScreen();
   });
 
+  it("pins the user's own row when it is outside the top 100", async () => {
+    const user = await createEntrant('moonrun');
+    const [entry] = await exchange.readDocuments('leagueEntries');
+    await exchange.updateDocument('leagueEntries', entry.id, { rank: 101 });
+
+    await openLeague(user);
+
+    expect(
+      await screen.findByLabelText('Rank 101, moonrun, You, 0.00%'),
+    ).toBeOnTheScreen();
+  });
+
   it('asks a visitor to sign in', async () => {
     await openLeague();
 

@@ -1,25 +1,36 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setTimeout as delay } from 'node:timers/promises';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { waitUntil } from '../../../dev/environment/waitUntil';
+import { executeTrade } from '../../support/executeTrade';
 import { launchApp } from '../../support/launchApp';
 import { pressControl, typeText } from '../../support/phoneActions';
+import { recordTrades } from '../../support/recordTrades';
 import { setUpEmulatorExchange } from '../../support/setUpEmulatorExchange';
-import { openBtcMarket, tradeBtcAt } from './ticketSteps';
+import { openBtcMarket } from './ticketSteps';
 
 const exchange = setUpEmulatorExchange();
 
 const OUTAGE_DURATION_MS = 15_000;
 
+/** The list positions its rows absolutely, so tree order is not screen order. */
+function getRowOffset(name: string): number {
+  let element = screen.getByText(name);
+  while (StyleSheet.flatten(element.props.style)?.position !== 'absolute') {
+    element = element.parent;
+  }
+  return StyleSheet.flatten(element.props.style).top;
+}
+
 it('check 9: a 15 s outage shows the stale banner and disables Buy, then prices resume', async () => {
-  await tradeBtcAt(exchange, '95000000');
+  await executeTrade(exchange, '95000000');
   const { network } = await launchApp();
   await screen.findByText('95,000,000');
 
   network.setMode('cut');
   await Promise.all([
     delay(OUTAGE_DURATION_MS),
-    tradeBtcAt(exchange, '96000000'),
+    executeTrade(exchange, '96000000'),
   ]);
 
   expect(screen.getByText(/^Stale since \d\d:\d\d/)).toBeOnTheScreen();
@@ -33,7 +44,7 @@ it('check 9: a 15 s outage shows the stale banner and disables Buy, then prices 
 });
 
 it('shows the saved prices on a launch without a network', async () => {
-  await tradeBtcAt(exchange, '95000000');
+  await executeTrade(exchange, '95000000');
   const { device } = await launchApp();
   await screen.findByText('95,000,000');
   device.connectivity.setOnline(false);
@@ -53,6 +64,40 @@ it('finds a market by its initial consonants', async () => {
 
   expect(screen.getByText('Bitcoin')).toBeOnTheScreen();
   expect(screen.queryByText('Ethereum')).toBeNull();
+});
+
+it('reorders the list by the selected sort', async () => {
+  await recordTrades(exchange, [['95000000', '0.01']], 'btc_krw');
+  await recordTrades(exchange, [['4400000', '1']], 'eth_krw');
+  await launchApp();
+  await screen.findByText('95,000,000');
+  await waitFor(() => expect(getRowOffset('Bitcoin')).toBeGreaterThan(0));
+
+  await pressControl('Sort by, 24h volume');
+  await pressControl('Highest price', 'radio');
+
+  await waitFor(() => expect(getRowOffset('Bitcoin')).toBe(0));
+});
+
+it('lists a trade under Trades', async () => {
+  await executeTrade(exchange, '95000000');
+  await openBtcMarket();
+
+  await pressControl('Trades', 'tab');
+
+  expect(
+    await screen.findByLabelText(/, bought 0\.0100 at 95,000,000$/),
+  ).toBeOnTheScreen();
+});
+
+it('disables Buy and says why when the market is halted', async () => {
+  await openBtcMarket();
+  await waitFor(() => expect(screen.getByLabelText('Buy')).toBeEnabled());
+
+  await exchange.updateDocument('markets', 'btc_krw', { status: 'halted' });
+
+  expect(await screen.findByText(/^Trading is halted/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Buy')).toBeDisabled();
 });
 
 it("lists only a visitor's favourites under Favourites", async () => {
@@ -104,7 +149,7 @@ describe('the last price on a 390-point screen', () => {
     Dimensions.set({
       window: { width: 390, height: 844, scale: 3, fontScale },
     });
-    await tradeBtcAt(exchange, '95000000');
+    await executeTrade(exchange, '95000000');
 
     await openBtcMarket();
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { executeTrade } from '../../support/executeTrade';
 import { pressControl } from '../../support/phoneActions';
 import { setUpEmulatorExchange } from '../../support/setUpEmulatorExchange';
 import {
@@ -6,7 +7,6 @@ import {
   openBtcMarket,
   openBtcTicket,
   placeCounterOrder,
-  tradeBtcAt,
 } from './ticketSteps';
 
 const exchange = setUpEmulatorExchange();
@@ -64,7 +64,7 @@ it('buys at the price of a tapped ask', async () => {
 });
 
 it('allows for the fee in Max', async () => {
-  await tradeBtcAt(exchange, '95000000');
+  await executeTrade(exchange, '95000000');
   await openBtcTicket(await createBuyer());
 
   await pressControl('Max');
@@ -73,7 +73,7 @@ it('allows for the fee in Max', async () => {
 });
 
 it('offers the smallest valid quantity below the minimum', async () => {
-  await tradeBtcAt(exchange, '95000000');
+  await executeTrade(exchange, '95000000');
   await openBtcTicket(await createBuyer());
   await enterAmounts({ Total: '900' });
 
@@ -94,7 +94,7 @@ it('reads a pasted price that has a won sign and grouping', async () => {
 });
 
 it('asks again before an order over 5% from the last price', async () => {
-  await tradeBtcAt(exchange, '90000000');
+  await executeTrade(exchange, '90000000');
   const user = await createBuyer();
   await openBtcTicket(user);
   await enterAmounts({ Price: '95000000', Quantity: '0.01' });

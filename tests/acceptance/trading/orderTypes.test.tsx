@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { executeTrade } from '../../support/executeTrade';
 import { pressControl } from '../../support/phoneActions';
 import { setUpEmulatorExchange } from '../../support/setUpEmulatorExchange';
 import type { TestUser } from '../../support/TestExchange';
@@ -7,7 +8,6 @@ import {
   openBtcTicket,
   placeCounterOrder,
   selectOrderType,
-  tradeBtcAt,
 } from './ticketSteps';
 
 const exchange = setUpEmulatorExchange();
@@ -16,7 +16,7 @@ let user: TestUser;
 // The last price is 95,000,000, with 0.01 BTC offered at that price and
 // 0.01 BTC at 95,100,000.
 beforeEach(async () => {
-  await tradeBtcAt(exchange, '95000000');
+  await executeTrade(exchange, '95000000');
   await placeCounterOrder(exchange, { side: 'sell', price: '95000000' });
   await placeCounterOrder(exchange, { side: 'sell', price: '95100000' });
   user = await exchange.createUser({

@@ -45,6 +45,29 @@ it('check 4: cancelling an order that is 40% filled returns the unfilled lock', 
   });
 });
 
+it('says that an order filled while its cancel was in transit', async () => {
+  await placeOrder(user);
+  await launchApp({
+    user,
+    configure(services) {
+      const { callFunction } = services;
+      services.callFunction = async (name, request) => {
+        if (name === 'executeOrderCommands') {
+          await placeCounterOrder(exchange, { side: 'sell' });
+        }
+        return callFunction(name, request);
+      };
+    },
+  });
+  await pressControl('Orders', 'tab');
+
+  await pressControl('Cancel');
+
+  expect(
+    await screen.findByText('An order filled before it could be cancelled.'),
+  ).toBeOnTheScreen();
+});
+
 it('accounts for every reserved won on the receipt', async () => {
   await placeOrderFilled40Percent();
   await openOrdersTab();

@@ -44,9 +44,3 @@ export async function placeCounterOrder(
   });
   return placeOrder(counterparty, terms);
 }
-
-/** Sets BTC's last price with a trade between two other users. */
-export async function tradeBtcAt(exchange: TestExchange, price: string) {
-  await placeCounterOrder(exchange, { side: 'sell', price });
-  await placeCounterOrder(exchange, { side: 'buy', price });
-}

@@ -6,7 +6,7 @@ import { submitWithdrawal } from '../../support/submitWithdrawal';
 
 const exchange = setUpEmulatorExchange();
 
-async function openWonWithRestingBuy() {
+async function openKrwWithRestingBuy() {
   const user = await exchange.createUser({ balances: { KRW: '1000000' } });
   await placeOrder(user, { side: 'buy', price: '95000000', qty: '0.01' });
   const app = await launchApp({ user });
@@ -15,7 +15,7 @@ async function openWonWithRestingBuy() {
 }
 
 it('shows the order and the withdrawal that hold the lock', async () => {
-  const user = await openWonWithRestingBuy();
+  const user = await openKrwWithRestingBuy();
 
   await submitWithdrawal(exchange, user, { symbol: 'KRW', amount: '10000' });
 
@@ -30,7 +30,7 @@ it('shows the order and the withdrawal that hold the lock', async () => {
 
 it('adds a fill to the history, with the running balance', async () => {
   const seller = await exchange.createUser({ balances: { BTC: '1' } });
-  await openWonWithRestingBuy();
+  await openKrwWithRestingBuy();
   await screen.findByText('Balance 1,000,000');
 
   await placeOrder(seller, { side: 'sell', price: '95000000', qty: '0.004' });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as valuation from '../../../domain/portfolio/valuation';
-import { launchApp } from '../../support/launchApp';
+import { launchApp, type LaunchedApp } from '../../support/launchApp';
 import { pressControl } from '../../support/phoneActions';
 import { recordTrades } from '../../support/recordTrades';
 import { setUpEmulatorExchange } from '../../support/setUpEmulatorExchange';
@@ -37,7 +37,15 @@ it('draws no value chart before a value has been recorded', async () => {
   expect(screen.queryByLabelText('Chart of your total value')).toBeNull();
 });
 
-it('updates the total and renders only the row whose price changed', async () => {
+it('updates the total when a price changes', async () => {
+  await openFundedWallet();
+
+  await recordTrades(exchange, [['4500000', '1']], 'eth_krw');
+
+  expect(await screen.findByText('2,078,400 KRW')).toBeOnTheScreen();
+});
+
+it('renders only the row whose price changed', async () => {
   await openFundedWallet();
   await screen.findByText('440,000 KRW');
   // Each render of a row values its holding once.
@@ -45,30 +53,47 @@ it('updates the total and renders only the row whose price changed', async () =>
 
   await recordTrades(exchange, [['4500000', '1']], 'eth_krw');
 
-  expect(await screen.findByText('2,078,400 KRW')).toBeOnTheScreen();
+  await screen.findByText('450,000 KRW');
   expect(valueHolding.mock.calls.map(([holding]) => holding.symbol)).toEqual([
     'ETH',
   ]);
 });
 
-it('hides balances on Wallet, P/L, Asset Detail and Withdraw', async () => {
-  const privateFigures = /2,068,400|1,000,000|4,000,000|40,000|0\.1|0\.095/;
-  const app = await openFundedWallet();
+describe('with balances hidden', () => {
+  const PRIVATE_FIGURES = /2,068,400|1,000,000|4,000,000|40,000|0\.1|0\.095/;
+  let app: LaunchedApp;
 
-  await pressControl('Hide balances');
-  expect(screen.queryAllByText(privateFigures)).toHaveLength(0);
+  beforeEach(async () => {
+    app = await openFundedWallet();
+    await pressControl('Hide balances');
+  });
 
-  await pressControl('P/L');
-  await screen.findByText('Allocation');
-  expect(screen.queryAllByText(privateFigures)).toHaveLength(0);
+  it('shows no amount on Wallet', () => {
+    expect(screen.queryAllByText(PRIVATE_FIGURES)).toHaveLength(0);
+  });
 
-  await app.navigate('AssetDetail', { symbol: 'ETH' });
-  await screen.findByText('Balance •••••');
-  expect(screen.queryAllByText(privateFigures)).toHaveLength(0);
+  it('shows no amount on P/L', async () => {
+    await pressControl('P/L');
 
-  await pressControl('Withdraw');
-  await screen.findByText('Withdrawable now');
-  expect(screen.queryAllByText(privateFigures)).toHaveLength(0);
+    await screen.findByText('Allocation');
+    expect(screen.queryAllByText(PRIVATE_FIGURES)).toHaveLength(0);
+  });
+
+  it('shows no amount on Asset Detail', async () => {
+    await app.navigate('AssetDetail', { symbol: 'ETH' });
+
+    await screen.findByText('Balance •••••');
+    expect(screen.queryAllByText(PRIVATE_FIGURES)).toHaveLength(0);
+  });
+
+  it('shows no amount on Withdraw', async () => {
+    await app.navigate('AssetDetail', { symbol: 'ETH' });
+
+    await pressControl('Withdraw');
+
+    await screen.findByText('Withdrawable now');
+    expect(screen.queryAllByText(PRIVATE_FIGURES)).toHaveLength(0);
+  });
 });
 
 it('names a coin that has no price instead of valuing it at zero', async () => {

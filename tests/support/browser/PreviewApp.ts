@@ -4,8 +4,7 @@ import { getPorts } from '../../../dev/environment/processEnvironment';
 import type { NetworkMode } from '../../../dev/network/startHttpProxy';
 import type { RootRoutes } from '../../../src/navigation/routes';
 import type { TestSession } from '../TestExchange';
-
-const FIRST_LOAD_TIMEOUT_MS = 150_000;
+import { FIRST_LOAD_TIMEOUT_MS } from './playwrightOptions';
 
 /** Drives the app in the browser preview. */
 export class PreviewApp {

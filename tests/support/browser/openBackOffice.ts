@@ -2,10 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { DevAccount } from '../../../dev/accounts/createAccount';
 import { issueMfaCode } from '../../../dev/accounts/issueMfaCode';
 import type { TestExchange } from '../TestExchange';
-import { DESKTOP_VIEWPORT } from './playwrightOptions';
-
-/** The first load waits for Vite to bundle the dependencies. */
-const FIRST_LOAD_TIMEOUT_MS = 150_000;
+import { DESKTOP_VIEWPORT, FIRST_LOAD_TIMEOUT_MS } from './playwrightOptions';
 
 export async function loadBackOffice(page: Page, path = '/'): Promise<void> {
   await page.setViewportSize(DESKTOP_VIEWPORT);

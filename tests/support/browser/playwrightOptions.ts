@@ -6,6 +6,9 @@ import { getPorts } from '../../../dev/environment/processEnvironment';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1360, height: 860 };
 
+/** The first load waits for Vite to bundle the dependencies. */
+export const FIRST_LOAD_TIMEOUT_MS = 150_000;
+
 const baseURL = getLoopbackUrl(getPorts().preview);
 
 export const playwrightOptions: PlaywrightTestConfig = {
