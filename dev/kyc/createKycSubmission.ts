@@ -5,7 +5,7 @@ import { findBank } from '../../domain/reference/banks';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { getDocumentRef } from '../../functions/src/core/firestore';
 import { writePhotoFile } from '../photos/photoFiles';
-import { SPECIMEN_JPEGS } from '../photos/uploadFile';
+import { SPECIMEN_JPEGS } from '../photos/specimenJpegs';
 
 export const SAMPLE_IDENTITY_DETAILS = {
   legalName: 'Sample Applicant',

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_IN_FILTER_VALUES } from '../core/query';
 import {
   assetSymbolSchema,
   decimalStringSchema,
@@ -8,9 +9,6 @@ import {
 import type { Payout } from './custodyTypes';
 import { bankDepositSchema, coinDepositSchema } from './depositReport';
 import type { TransferState } from './types';
-
-/** The most values that a Firestore `in` filter takes. */
-const MAX_POLLED_SYMBOLS = 30;
 
 /** A bound only: the payout's asset decides the format. */
 export const transactionIdTextSchema = z.string().max(256).trim();
@@ -40,7 +38,7 @@ export const transferEventSchema = z.discriminatedUnion('type', [
     }),
   z.strictObject({
     type: z.literal('payout_poll'),
-    symbols: z.array(assetSymbolSchema).min(1).max(MAX_POLLED_SYMBOLS),
+    symbols: z.array(assetSymbolSchema).min(1).max(MAX_IN_FILTER_VALUES),
   }),
   z.strictObject({ type: z.literal('payout_claim'), ...claimFields }),
   z.strictObject({

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { SPECIMEN_JPEGS, uploadFile } from '../../dev/photos/uploadFile';
+import { SPECIMEN_JPEGS } from '../../dev/photos/specimenJpegs';
+import { uploadFile } from '../../dev/photos/uploadFile';
 import type { PhotoPurpose } from '../../domain/photos/types';
 import type { TestSession } from './TestExchange';
 

@@ -1,5 +1,5 @@
 import { createKycSubmission } from '../../../dev/kyc/createKycSubmission';
-import { SPECIMEN_JPEGS } from '../../../dev/photos/uploadFile';
+import { SPECIMEN_JPEGS } from '../../../dev/photos/specimenJpegs';
 import type { ReviewDecision } from '../../../domain/kyc/decisionSchemas';
 import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import { startHostedExchange } from '../../support/startHostedExchange';

@@ -1,4 +1,5 @@
-import { SPECIMEN_JPEGS, uploadFile } from '../../../dev/photos/uploadFile';
+import { SPECIMEN_JPEGS } from '../../../dev/photos/specimenJpegs';
+import { uploadFile } from '../../../dev/photos/uploadFile';
 import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import { startHostedExchange } from '../../support/startHostedExchange';
 import type { TestUser } from '../../support/TestExchange';

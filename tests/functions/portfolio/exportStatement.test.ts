@@ -31,7 +31,7 @@ async function readStatement(user: TestSession) {
   return { rows, totals };
 }
 
-function depositWonAt(userId: string, kstTime: string, amount: string) {
+function depositKrwAt(userId: string, kstTime: string, amount: string) {
   const clock = { now: () => Date.parse(`${kstTime}+09:00`) };
   return fundAccount({ ...exchange.dependencies, clock }, userId, {
     balances: { KRW: amount },
@@ -110,10 +110,10 @@ it('closes each asset at its ledger balance', async () => {
 
 it('cuts the period at midnight in Korea', async () => {
   const user = await exchange.createUser();
-  await depositWonAt(user.userId, '2047-03-01T23:59:59.999', '1');
-  await depositWonAt(user.userId, '2047-03-02T00:00:00.000', '20');
-  await depositWonAt(user.userId, '2047-03-02T23:59:59.999', '300');
-  await depositWonAt(user.userId, '2047-03-03T00:00:00.000', '4000');
+  await depositKrwAt(user.userId, '2047-03-01T23:59:59.999', '1');
+  await depositKrwAt(user.userId, '2047-03-02T00:00:00.000', '20');
+  await depositKrwAt(user.userId, '2047-03-02T23:59:59.999', '300');
+  await depositKrwAt(user.userId, '2047-03-03T00:00:00.000', '4000');
 
   const { rows, totals } = await readStatement(user);
 
@@ -129,7 +129,7 @@ it('cuts the period at midnight in Korea', async () => {
 describe('an asset that did not change in the period', () => {
   it('opens and closes at the balance that it still has', async () => {
     const user = await exchange.createUser();
-    await depositWonAt(user.userId, '2047-03-01T12:00:00', '700');
+    await depositKrwAt(user.userId, '2047-03-01T12:00:00', '700');
 
     const { totals } = await readStatement(user);
 
@@ -140,8 +140,8 @@ describe('an asset that did not change in the period', () => {
 
   it('leaves a later deposit out of its balance', async () => {
     const user = await exchange.createUser();
-    await depositWonAt(user.userId, '2047-03-01T12:00:00', '700');
-    await depositWonAt(user.userId, '2047-03-03T00:00:00', '4000');
+    await depositKrwAt(user.userId, '2047-03-01T12:00:00', '700');
+    await depositKrwAt(user.userId, '2047-03-03T00:00:00', '4000');
 
     const { totals } = await readStatement(user);
 
@@ -152,7 +152,7 @@ describe('an asset that did not change in the period', () => {
 
   it('is zero if its first deposit came later', async () => {
     const user = await exchange.createUser();
-    await depositWonAt(user.userId, '2047-03-03T00:00:00', '4000');
+    await depositKrwAt(user.userId, '2047-03-03T00:00:00', '4000');
 
     const { totals } = await readStatement(user);
 

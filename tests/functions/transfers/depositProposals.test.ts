@@ -41,7 +41,7 @@ function approveProposal({ id }: { id: string }, staff = exchange.secondStaff) {
   });
 }
 
-async function proposeWonDeposit() {
+async function proposeKrwDeposit() {
   const user = await exchange.createUser();
   const deposit = createBankDepositEvent(user, '500000');
   return { user, deposit, proposal: await proposeCredit(user, deposit) };
@@ -64,13 +64,13 @@ async function postDepositWithoutTag() {
 
 describe('a manual deposit', () => {
   it('credits nothing until it is approved', async () => {
-    const { user } = await proposeWonDeposit();
+    const { user } = await proposeKrwDeposit();
 
     expect((await exchange.readBalance(user, 'KRW')).available).toBe('0');
   });
 
   it('cannot be approved by its proposer', async () => {
-    const { proposal } = await proposeWonDeposit();
+    const { proposal } = await proposeKrwDeposit();
 
     await expect(
       approveProposal(proposal, exchange.staff),
@@ -90,7 +90,7 @@ describe('a manual deposit', () => {
   });
 
   it('is credited once when the event arrives after the approval', async () => {
-    const { user, deposit, proposal } = await proposeWonDeposit();
+    const { user, deposit, proposal } = await proposeKrwDeposit();
 
     await approveProposal(proposal);
     await postTransferEvent(exchange, deposit);
@@ -99,7 +99,7 @@ describe('a manual deposit', () => {
   });
 
   it('is refused when the event arrives before the approval', async () => {
-    const { deposit, proposal } = await proposeWonDeposit();
+    const { deposit, proposal } = await proposeKrwDeposit();
     await postTransferEvent(exchange, deposit);
 
     await expect(approveProposal(proposal)).rejects.toMatchObject({

@@ -8,7 +8,7 @@ const exchange = setUpHostedExchange(startTransferExchange);
 const createFundedUser = () =>
   exchange.createUser({ balances: { KRW: '1000000' } });
 
-function setWonPause(isPaused: boolean) {
+function setKrwPause(isPaused: boolean) {
   return exchange.staff.call('setWithdrawalPause', {
     symbol: 'KRW',
     isPaused,
@@ -69,7 +69,7 @@ it("refuses a fee finer than the asset's decimals", async () => {
 
 describe('paused withdrawals', () => {
   it('refuse a request', async () => {
-    await setWonPause(true);
+    await setKrwPause(true);
 
     await expect(
       requestWithdrawal(exchange, await createFundedUser()),
@@ -78,7 +78,7 @@ describe('paused withdrawals', () => {
 
   it('refuse the claim of a queued payout', async () => {
     const { id } = await requestWithdrawal(exchange, await createFundedUser());
-    await setWonPause(true);
+    await setKrwPause(true);
 
     await expect(
       exchange.staff.call('claimPayout', { payoutId: id }),
@@ -87,7 +87,7 @@ describe('paused withdrawals', () => {
 
   it("are left out of the custodian's poll", async () => {
     await requestWithdrawal(exchange, await createFundedUser());
-    await setWonPause(true);
+    await setKrwPause(true);
 
     expect(
       await postTransferEvent(exchange, {
@@ -98,8 +98,8 @@ describe('paused withdrawals', () => {
   });
 
   it('accept a request after staff resume them', async () => {
-    await setWonPause(true);
-    await setWonPause(false);
+    await setKrwPause(true);
+    await setKrwPause(false);
 
     expect(
       (await requestWithdrawal(exchange, await createFundedUser())).state,

@@ -3,6 +3,7 @@ import { createBankDepositEvent } from '../../../dev/transfers/depositEvents';
 import { postTransferEvent } from '../../../dev/transfers/postTransferEvent';
 import { sendPayout } from '../../../dev/transfers/simulatedCustodian';
 import type { RequestOf } from '../../../domain/contract';
+import { HOUR_MS } from '../../../domain/time/duration';
 import { setUpHostedExchange } from '../../support/setUpHostedExchange';
 import type { TestUser } from '../../support/TestExchange';
 import {
@@ -11,7 +12,6 @@ import {
   startTransferExchange,
 } from './transferFixtures';
 
-const HOUR_MS = 3_600_000;
 const XRP_WITHDRAWAL = {
   symbol: 'XRP',
   amount: '10',
