@@ -6,7 +6,6 @@ const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@firebase/firestore',
   '@gorhom',
   '@notifee',
   '@shopify',
