@@ -34,6 +34,21 @@ it('keeps only the session listener when every data screen is hidden', async () 
   );
 });
 
+it('offers a retry above the last book after its listener fails', async () => {
+  let faults: ListenerFaults;
+  await launchApp({
+    configure: services =>
+      (faults = injectListenerFaults(services, 'orderbook')),
+  });
+  await pressControl(/^Bitcoin, /);
+  await screen.findByText('The order book is empty');
+
+  faults.startFailures();
+
+  expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
+  expect(screen.getByText('The order book is empty')).toBeOnTheScreen();
+});
+
 describe('the order ticket', () => {
   const PAUSED_MESSAGE = 'Orders are paused until prices are live again.';
   let faults: ListenerFaults;

@@ -14,11 +14,10 @@ import type {
 } from '../../../../domain/trading/types';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column, Row } from '../../../components/Layout';
-import { LoadableContent } from '../../../components/LoadableContent';
 import { useLiveDocument } from '../../../hooks/useLiveData';
 import { BookLevelRow } from './BookLevelRow';
 import { ColumnHeadings } from './ColumnHeadings';
-import { TableSkeleton } from './TableSkeleton';
+import { LiveTable } from './LiveTable';
 
 /**
  * The quantity of a full-width bar: the largest level, rounded up to a power
@@ -93,7 +92,7 @@ export function OrderBookTable(props: OrderBookTableProps) {
   const { t } = useTranslation();
   const orderBook = useLiveDocument('orderbook', props.market.id);
   return (
-    <LoadableContent loadable={orderBook} skeleton={<TableSkeleton />}>
+    <LiveTable loadable={orderBook}>
       {book =>
         book && book.bids.length + book.asks.length > 0 ? (
           <BookLevels {...props} book={book} />
@@ -105,6 +104,6 @@ export function OrderBookTable(props: OrderBookTableProps) {
           />
         )
       }
-    </LoadableContent>
+    </LiveTable>
   );
 }

@@ -8,14 +8,13 @@ import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
-import { LoadableContent } from '../../../components/LoadableContent';
 import { useLiveDocument } from '../../../hooks/useLiveData';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { getSideColor } from '../../../theme/theme';
 import { BOOK_ROW_HEIGHT } from './BookLevelRow';
 import { ColumnHeadings } from './ColumnHeadings';
 import { formatMarketQty } from './formatMarketQty';
-import { TableSkeleton } from './TableSkeleton';
+import { LiveTable } from './LiveTable';
 
 const TradeRow = memo(function TradeRow({
   price,
@@ -60,7 +59,7 @@ export function RecentTradeTable({ market }: { market: Market }) {
   const { t } = useTranslation();
   const recentTrades = useLiveDocument('recentTrades', market.id);
   return (
-    <LoadableContent loadable={recentTrades} skeleton={<TableSkeleton />}>
+    <LiveTable loadable={recentTrades}>
       {document =>
         document ? (
           <>
@@ -85,7 +84,7 @@ export function RecentTradeTable({ market }: { market: Market }) {
           />
         )
       }
-    </LoadableContent>
+    </LiveTable>
   );
 }
 
