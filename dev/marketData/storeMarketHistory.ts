@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../domain/core/splitIntoChunks';
 import {
   CANDLES_PER_PAGE,
   createCandlePage,
@@ -22,11 +23,13 @@ export async function storeMarketHistory(
   }
   const batch = firestore.batch();
   for (const interval of CANDLE_INTERVALS) {
-    const candles = history[interval];
-    for (let index = 0; index < candles.length; index += CANDLES_PER_PAGE) {
+    for (const candles of splitIntoChunks(
+      history[interval],
+      CANDLES_PER_PAGE,
+    )) {
       const page = createCandlePage(
         { marketId, interval },
-        candles.slice(index, index + CANDLES_PER_PAGE),
+        candles,
         lastMinute.openTime,
       );
       batch.set(getDocumentRef(firestore, 'candles', page.id), page);

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { splitIntoChunks } from '../../../domain/core/splitIntoChunks';
 import { createCancelCommand } from '../../../domain/trading/commands';
 import { MAX_COMMANDS_PER_CALL } from '../../../domain/trading/limits';
 import type { Order } from '../../../domain/trading/types';
@@ -16,12 +17,9 @@ export function useCancelOrders() {
 
   async function cancelOrders(orders: readonly Order[]): Promise<Order[]> {
     const finalOrders: Order[] = [];
-    for (let start = 0; start < orders.length; start += MAX_COMMANDS_PER_CALL) {
-      const commands = orders
-        .slice(start, start + MAX_COMMANDS_PER_CALL)
-        .map(createCancelCommand);
+    for (const chunk of splitIntoChunks(orders, MAX_COMMANDS_PER_CALL)) {
       const { results } = await callFunction('executeOrderCommands', {
-        commands,
+        commands: chunk.map(createCancelCommand),
       });
       finalOrders.push(
         ...results.flatMap(result => ('order' in result ? [result.order] : [])),
