@@ -77,14 +77,19 @@ button.primary {
   color: #fff;
 }
 .phone {
-  position: sticky;
-  top: 16px;
   box-sizing: content-box;
-  width: 390px;
+  width: min(390px, 100vw - 48px);
   height: clamp(568px, 100vh - 48px, 780px);
   border: 8px solid #0b0e11;
   border-radius: 32px;
   background: #0b0e11;
+}
+/* In a narrower window the panel wraps below the phone, which would cover it. */
+@media (min-width: 970px) {
+  .phone {
+    position: sticky;
+    top: 16px;
+  }
 }
 .panel {
   display: grid;

@@ -1,9 +1,11 @@
+import { splitIntoGroups } from '../format/splitIntoGroups';
+
 /** Enough on each side to tell two addresses with one prefix apart. */
 const ABBREVIATION_SIDE_LENGTH = 6;
 
-/** Groups of four are easier to compare with another screen. Display only. */
+/** For display only: the result contains spaces. */
 export function groupAddress(address: string): string {
-  return address.replace(/.{4}(?=.)/g, '$& ');
+  return splitIntoGroups(address).join(' ');
 }
 
 /** Also suits a transaction hash. */

@@ -11,7 +11,7 @@ test('orders', async ({ app, captureScreen, exchange, page, t }) => {
   await page.mouse.wheel(0, 900);
   await captureScreen('order-receipt-fills', t('orders.receipt.fills'));
   await app.pressControl(t('orders.amend'));
-  await captureScreen('ticket-amend', t('ticket.max'));
+  await captureScreen('ticket-amend', t('common.max'));
   await page
     .getByRole('button', { name: t('common.dismiss') })
     .click({ position: { x: 8, y: 8 } });

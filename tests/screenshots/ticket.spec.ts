@@ -24,7 +24,7 @@ test('order ticket', async ({ app, captureScreen, exchange, page, t }) => {
   await app.open(await seedActiveTrader(exchange));
   await app.navigate('MarketDetail', { marketId: 'btc_krw' });
   await app.pressControl(t('orders.sides.buy'));
-  await captureScreen('ticket-empty', t('ticket.max'));
+  await captureScreen('ticket-empty', t('common.max'));
   await app.typeOnKeypad('0.00001');
   await captureScreen('ticket-below-minimum', '0.00005264');
   await enterAmount(t('ticket.fields.qty'), '0.01');

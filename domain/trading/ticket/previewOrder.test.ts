@@ -99,15 +99,34 @@ it("predicts a cancel at the user's own order", () => {
   expect(previewTerms().cancelReason).toBe('self_trade');
 });
 
-it.each([
-  ['99750000', false],
-  ['99751000', true],
-])('for a fill at %s, isFarFromLastPrice is %s', (price, expected) => {
-  placeAsk(price);
+it('reports no deviation for a fill exactly 5% from the last price', () => {
+  placeAsk('99750000');
 
-  expect(previewTerms({ price: '200000000' }).isFarFromLastPrice).toBe(
-    expected,
-  );
+  expect(previewTerms({ price: '200000000' }).priceDeviation).toBeUndefined();
+});
+
+it('reports the deviation of a fill over 5% from the last price', () => {
+  placeAsk('99751000');
+
+  expect(previewTerms({ price: '200000000' }).priceDeviation).toEqual({
+    referenceType: 'lastPrice',
+    referencePrice: '95000000',
+    expectedPrice: '99751000',
+  });
+});
+
+it('reports the deviation of a stop-limit price over 5% from its stop', () => {
+  const preview = previewTerms({
+    orderType: 'stop_limit',
+    stopPrice: '100000000',
+    price: '106000000',
+  });
+
+  expect(preview.priceDeviation).toEqual({
+    referenceType: 'stopPrice',
+    referencePrice: '100000000',
+    expectedPrice: '106000000',
+  });
 });
 
 it('compares a stop-limit price with its stop, not with the last price', () => {
@@ -117,7 +136,7 @@ it('compares a stop-limit price with its stop, not with the last price', () => {
     price: '111000000',
   });
 
-  expect(preview.isFarFromLastPrice).toBe(false);
+  expect(preview.priceDeviation).toBeUndefined();
 });
 
 it('does not reject a fill-or-kill order that may fill past the visible book', () => {

@@ -34,6 +34,12 @@ export interface TicketContext extends VisibleMarket {
   replacedOrder?: Order;
 }
 
+interface PriceDeviation {
+  referenceType: 'lastPrice' | 'stopPrice';
+  referencePrice: DecimalString;
+  expectedPrice: DecimalString;
+}
+
 /** Amounts assume that a resting part fills later, as maker, at its limit. */
 export interface OrderPreview
   extends
@@ -44,7 +50,8 @@ export interface OrderPreview
   takerQty: DecimalString;
   /** Rests in the book. */
   makerQty: DecimalString;
-  isFarFromLastPrice: boolean;
+  /** Present only if it exceeds `PRICE_WARNING_RATE`. */
+  priceDeviation?: PriceDeviation;
   /** Buys only. */
   newAvgCostKrw?: DecimalString;
   /** Buys only: the lowest tick at which selling as taker loses nothing. */
@@ -90,15 +97,22 @@ function previewSale(fills: AppliedFill[], context: TicketContext) {
 }
 
 /** When a stop triggers, the last price is the stop price. */
-function isFarFromLastPrice(order: Order, lastPrice?: DecimalString): boolean {
+function findPriceDeviation(
+  order: Order,
+  lastPrice?: DecimalString,
+): PriceDeviation | undefined {
   const referencePrice = order.stopPrice ?? lastPrice;
   const expectedPrice = order.stopLimitPrice ?? order.avgFillPrice;
   if (referencePrice === undefined || expectedPrice === undefined) {
-    return false;
+    return undefined;
   }
-  return Decimal.sub(expectedPrice, referencePrice)
+  const referenceType = order.stopPrice ? 'stopPrice' : 'lastPrice';
+  const isExcessive = Decimal.sub(expectedPrice, referencePrice)
     .abs()
     .gt(Decimal.mul(referencePrice, PRICE_WARNING_RATE));
+  return isExcessive
+    ? { referenceType, referencePrice, expectedPrice }
+    : undefined;
 }
 
 /**
@@ -135,6 +149,6 @@ export function previewOrder(
     avgFillPrice: filledOrder.avgFillPrice,
     takerQty: sumQty(fills, 'taker'),
     makerQty: sumQty(fills, 'maker'),
-    isFarFromLastPrice: isFarFromLastPrice(filledOrder, context.lastPrice),
+    priceDeviation: findPriceDeviation(filledOrder, context.lastPrice),
   };
 }

@@ -87,8 +87,6 @@ export const orders = {
       month: '30 days',
       quarter: '90 days',
     },
-    from: 'From',
-    to: 'To',
     reset: 'Reset',
     apply: 'Apply',
     clear: 'Clear filter',

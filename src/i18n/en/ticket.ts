@@ -30,7 +30,6 @@ export const ticket = {
   pasteHint: 'Press and hold to paste',
   clipboardEmpty: 'There is nothing to paste.',
   wholeWonRequired: 'Enter a total in whole won.',
-  max: 'Max',
   useMinimum: 'Use {{qty}}',
   averagePrice: 'Expected price',
   newAverageCost: 'New avg. cost',

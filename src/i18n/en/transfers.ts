@@ -102,7 +102,6 @@ export const transfers = {
     verifiedAccount: 'Your verified account',
     amount: 'Amount',
     minimum: 'Minimum {{minWithdraw, amount}}',
-    max: 'Max',
     received: 'Amount received',
     exceedsBalance: 'With the fee, that’s more than your available balance.',
     balanceTooLow:

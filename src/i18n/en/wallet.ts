@@ -90,8 +90,6 @@ export const wallet = {
       thisYear: 'This year',
       lastYear: 'Last year',
     },
-    from: 'From',
-    to: 'To',
     timeZoneNote: 'Days follow Korea time, and both dates are included.',
     export: 'Export CSV',
     summary: 'In this statement',

@@ -83,8 +83,6 @@ export const orders: typeof english = {
       month: '30일',
       quarter: '90일',
     },
-    from: '시작일',
-    to: '종료일',
     reset: '초기화',
     apply: '조회',
     clear: '조건 지우기',

@@ -29,7 +29,6 @@ export const ticket: typeof english = {
   pasteHint: '길게 누르면 붙여넣어요',
   clipboardEmpty: '붙여넣을 내용이 없어요.',
   wholeWonRequired: '총액은 1원 단위로 입력해 주세요.',
-  max: '최대',
   useMinimum: '{{qty}} 입력',
   averagePrice: '예상 체결가',
   newAverageCost: '예상 매수평균가',

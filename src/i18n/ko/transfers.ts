@@ -97,7 +97,6 @@ export const transfers: typeof english = {
     verifiedAccount: '내 인증 계좌',
     amount: '출금액',
     minimum: '최소 {{minWithdraw, amount}}',
-    max: '최대',
     received: '받는 금액',
     exceedsBalance: '수수료를 더하면 사용 가능 잔고를 넘어요.',
     balanceTooLow:

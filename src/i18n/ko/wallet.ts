@@ -92,8 +92,6 @@ export const wallet: typeof english = {
       thisYear: '올해',
       lastYear: '작년',
     },
-    from: '시작일',
-    to: '종료일',
     timeZoneNote: '한국 시간 기준이며 시작일과 종료일을 포함해요.',
     export: 'CSV 내보내기',
     summary: '내역서 요약',

@@ -12,6 +12,7 @@ import { StackHeader } from '../../components/Header';
 import { Column, Row } from '../../components/Layout';
 import { LoadErrorNotice } from '../../components/LoadErrorNotice';
 import { ScrollScreen } from '../../components/Screen';
+import { CardsSkeleton } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import { useLiveDocument, useUserQuery } from '../../hooks/useLiveData';
 import { useUserId } from '../../hooks/useSession';
@@ -55,9 +56,13 @@ export function SupportScreen() {
   const enquiries = useUserQuery(userId =>
     queryUserEnquiries(userId, RECENT_ENQUIRY_COUNT),
   );
-  const contactDetails = contacts.data && (
-    <ContactDetails contacts={contacts.data} />
+  const isLoadingContacts = contacts.data === undefined && !contacts.error;
+  const contactDetails = isLoadingContacts ? (
+    <CardsSkeleton cardCount={1} />
+  ) : (
+    contacts.data && <ContactDetails contacts={contacts.data} />
   );
+  const isLoadingEnquiries = isSignedIn && !enquiries.data && !enquiries.error;
 
   return (
     <ScrollScreen
@@ -79,6 +84,7 @@ export function SupportScreen() {
       <OpeningHoursCard />
       {/* A visitor may be here because they cannot sign in. */}
       {!isSignedIn && contactDetails}
+      {isLoadingEnquiries && <CardsSkeleton cardCount={1} cardHeight={88} />}
       {enquiries.data?.[0] && <RecentEnquiries enquiries={enquiries.data} />}
       <CommonQuestions />
       {isSignedIn && contactDetails}

@@ -70,7 +70,7 @@ test('a 12-digit balance', async ({ exchange, app, t, captureScreen }) => {
   await app.navigate('AssetDetail', { symbol: 'ZIL' });
   await captureScreen('wallet-large-asset', '+18,115,942.02898551');
   await app.navigate('WithdrawalForm', { symbol: 'KRW' });
-  await app.pressControl(t('transfers.withdrawal.max'));
+  await app.pressControl(t('common.max'));
   await captureScreen('wallet-large-withdrawal', '123,456,789,012');
 });
 

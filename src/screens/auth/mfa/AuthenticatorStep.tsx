@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MfaEnrollment } from '../../../../domain/auth/types';
+import { splitIntoGroups } from '../../../../domain/format/splitIntoGroups';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CopyableField } from '../../../components/CopyableField';
@@ -12,7 +13,6 @@ import { QrTile } from '../../../components/QrTile';
 import { ScrollScreen } from '../../../components/Screen';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useServices } from '../../../hooks/useServices';
-import { splitIntoGroups } from './splitIntoGroups';
 
 interface AuthenticatorStepProps {
   enrollment: MfaEnrollment;

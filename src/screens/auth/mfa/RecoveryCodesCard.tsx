@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { splitIntoGroups } from '../../../../domain/format/splitIntoGroups';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card, InsetPanel } from '../../../components/Card';
@@ -6,7 +7,6 @@ import { Row } from '../../../components/Layout';
 import { showToast } from '../../../components/ToastHost';
 import { useCopyText } from '../../../components/useCopyText';
 import { useServices } from '../../../hooks/useServices';
-import { splitIntoGroups } from './splitIntoGroups';
 
 export function RecoveryCodesCard({
   recoveryCodes,

@@ -30,9 +30,9 @@ export function WelcomeCarousel() {
   const layout = useIsCompactScreen() ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   const cardHeight = useWindowDimensions().height * layout.cardHeightRatio;
   const cardWidth = (cardHeight * 3) / 4;
-  const { position, targetPosition, moveToPosition, dragGesture } =
+  const { position, nearestPosition, moveToPosition, dragGesture } =
     useCarousel(cardWidth);
-  const pageIndex = wrapPosition(targetPosition);
+  const pageIndex = wrapPosition(nearestPosition);
   const page = WELCOME_PAGES[pageIndex] ?? WELCOME_PAGES[0];
 
   return (
@@ -48,7 +48,7 @@ export function WelcomeCarousel() {
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>
             moveToPosition(
-              targetPosition +
+              nearestPosition +
                 (nativeEvent.actionName === 'increment' ? 1 : -1),
             )
           }

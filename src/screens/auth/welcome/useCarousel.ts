@@ -1,39 +1,49 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   Easing,
+  useDerivedValue,
   useReducedMotion,
   useSharedValue,
+  withDelay,
+  withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useSharedValueState } from '../../../components/useSharedValueState';
+import { PAGE_COUNT } from './welcomePages';
 
-const AUTO_ADVANCE_INTERVAL_MS = 5000;
-const SLIDE_TIMING = { duration: 500, easing: Easing.out(Easing.cubic) };
+const DRIFT_MS_PER_CARD = 6000;
+/** The first caption changes after half a card, so it needs a delay to be read. */
+const DRIFT_DELAY_MS = 1500;
+const DRIFT_TIMING = {
+  duration: PAGE_COUNT * DRIFT_MS_PER_CARD,
+  easing: Easing.linear,
+};
+const SNAP_TIMING = { duration: 500, easing: Easing.out(Easing.cubic) };
 /** A release continues at its velocity for this long before it snaps. */
 const FLING_SECONDS = 0.12;
 
-/** Positions are in cards and unbounded. It advances until the user moves it. */
+/**
+ * Positions are in cards and unbounded. The strip drifts until the user moves
+ * it, because setting `position` cancels its animation.
+ */
 export function useCarousel(cardPitch: number) {
   const position = useSharedValue(0);
+  const roundedPosition = useDerivedValue(() => Math.round(position.get()));
+  const nearestPosition = useSharedValueState(roundedPosition, 0);
   const isMotionReduced = useReducedMotion();
-  const isFocused = useIsFocused();
-  const [target, setTarget] = useState({ position: 0, isManual: false });
-  const moveToPosition = (nextPosition: number) =>
-    setTarget({ position: nextPosition, isManual: true });
 
   useEffect(() => {
-    position.set(withTiming(target.position, SLIDE_TIMING));
-    if (target.isManual || isMotionReduced || !isFocused) {
-      return undefined;
+    if (!isMotionReduced) {
+      const drift = withRepeat(withTiming(PAGE_COUNT, DRIFT_TIMING), -1);
+      position.set(withDelay(DRIFT_DELAY_MS, drift));
     }
-    const timer = setTimeout(
-      () => setTarget({ position: target.position + 1, isManual: false }),
-      AUTO_ADVANCE_INTERVAL_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [target, isMotionReduced, isFocused, position]);
+  }, [isMotionReduced, position]);
+
+  const moveToPosition = (nextPosition: number) => {
+    'worklet';
+    position.set(withTiming(nextPosition, SNAP_TIMING));
+  };
 
   const dragGesture = Gesture.Pan()
     .onChange(({ changeX }) =>
@@ -41,13 +51,8 @@ export function useCarousel(cardPitch: number) {
     )
     .onEnd(({ velocityX }) => {
       const flingDistance = (velocityX * FLING_SECONDS) / cardPitch;
-      scheduleOnRN(moveToPosition, Math.round(position.get() - flingDistance));
+      moveToPosition(Math.round(position.get() - flingDistance));
     });
 
-  return {
-    position,
-    targetPosition: target.position,
-    moveToPosition,
-    dragGesture,
-  };
+  return { position, nearestPosition, moveToPosition, dragGesture };
 }

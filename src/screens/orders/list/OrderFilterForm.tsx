@@ -8,9 +8,8 @@ import { toKstDate } from '../../../../domain/time/kst';
 import type { OrderHistoryFilter } from '../../../../domain/trading/queries';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { ChoiceChip } from '../../../components/ChoiceChip';
 import { CoinIcon } from '../../../components/CoinIcon';
-import { DateField } from '../../../components/DateField';
+import { DateRangeFields } from '../../../components/DateRangeFields';
 import { IconDisc } from '../../../components/IconDisc';
 import { Row } from '../../../components/Layout';
 import { SelectField } from '../../../components/SelectField';
@@ -18,7 +17,7 @@ import { SheetBody } from '../../../components/SheetPanel';
 import { getLocalName, useLanguage } from '../../../hooks/useLanguage';
 import { useMarketData } from '../../../hooks/useMarketData';
 import { useServices } from '../../../hooks/useServices';
-import { PERIODS, findPeriod, getPeriodRange } from './orderFilter';
+import { PERIODS, getPeriodRange } from './orderFilter';
 
 const ALL_MARKETS = 'all';
 
@@ -57,8 +56,12 @@ export function OrderFilterForm({
   onApply,
 }: OrderFilterFormProps) {
   const { t } = useTranslation();
-  const now = useServices().clock.now();
+  const today = toKstDate(useServices().clock.now());
   const marketOptions = useMarketOptions();
+  const presets = PERIODS.map(period => ({
+    label: t(`orders.filter.periods.${period}`),
+    range: getPeriodRange(period, today),
+  }));
   const [filter, setFilter] = useState(initialFilter);
   const updateFilter = (changes: OrderHistoryFilter) =>
     setFilter({ ...filter, ...changes });
@@ -95,29 +98,11 @@ export function OrderFilterForm({
           <AppText size={13} weight={600} color="textMuted">
             {t('orders.filter.period')}
           </AppText>
-          <Row gap={4}>
-            {PERIODS.map(period => (
-              <ChoiceChip
-                key={period}
-                fill
-                label={t(`orders.filter.periods.${period}`)}
-                isSelected={period === findPeriod(filter, now)}
-                onPress={() => updateFilter(getPeriodRange(period, now))}
-              />
-            ))}
-          </Row>
-          <DateField
-            label={t('orders.filter.from')}
-            value={filter.fromDate}
-            maximumDate={filter.toDate ?? toKstDate(now)}
-            onChange={fromDate => updateFilter({ fromDate })}
-          />
-          <DateField
-            label={t('orders.filter.to')}
-            value={filter.toDate}
-            minimumDate={filter.fromDate}
-            maximumDate={toKstDate(now)}
-            onChange={toDate => updateFilter({ toDate })}
+          <DateRangeFields
+            presets={presets}
+            range={filter}
+            today={today}
+            onChange={updateFilter}
           />
         </>
       )}

@@ -1,6 +1,8 @@
-import type { EpochMs } from '../../../../domain/time/duration';
-import { addCalendarDays, toKstDate } from '../../../../domain/time/kst';
-import type { OrderHistoryFilter } from '../../../../domain/trading/queries';
+import {
+  addCalendarDays,
+  type CalendarDate,
+} from '../../../../domain/time/kst';
+import type { DateRange } from '../../../components/DateRangeFields';
 
 /** How many KST days each period covers, today included. */
 const PERIOD_DAY_COUNTS = {
@@ -11,27 +13,13 @@ const PERIOD_DAY_COUNTS = {
   quarter: 90,
 };
 
-export type Period = keyof typeof PERIOD_DAY_COUNTS;
+type Period = keyof typeof PERIOD_DAY_COUNTS;
 
 export const PERIODS = Object.keys(PERIOD_DAY_COUNTS) as Period[];
 
-type DateRange = Pick<OrderHistoryFilter, 'fromDate' | 'toDate'>;
-
-export function getPeriodRange(period: Period, now: EpochMs): DateRange {
+export function getPeriodRange(period: Period, today: CalendarDate): DateRange {
   const dayCount = PERIOD_DAY_COUNTS[period];
-  const today = toKstDate(now);
   return dayCount === undefined
     ? { fromDate: undefined, toDate: undefined }
     : { fromDate: addCalendarDays(today, 1 - dayCount), toDate: today };
-}
-
-/** Undefined for a range that the user picked by date. */
-export function findPeriod(
-  { fromDate, toDate }: DateRange,
-  now: EpochMs,
-): Period | undefined {
-  return PERIODS.find(period => {
-    const range = getPeriodRange(period, now);
-    return range.fromDate === fromDate && range.toDate === toDate;
-  });
 }

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, useWindowDimensions } from 'react-native';
 import { groupDigits } from '../../../../domain/format/amounts';
 import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Layout';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { radius, size } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
+
+/** At font scale 1. In a narrower window the label moves above the amount. */
+const MIN_INLINE_LABEL_WINDOW_WIDTH = 360;
 
 interface AmountFieldProps {
   label: string;
@@ -36,6 +40,8 @@ export function AmountField({
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactScreen();
+  const { width, fontScale } = useWindowDimensions();
+  const isLabelInline = width / fontScale >= MIN_INLINE_LABEL_WINDOW_WIDTH;
   const amount = groupDigits(text || '0');
   return (
     <View style={[styles.field, isCompact && styles.compactField]}>
@@ -53,27 +59,33 @@ export function AmountField({
         accessibilityHint={t('ticket.pasteHint')}
         onPress={onFocus}
         onLongPress={onPaste}
-        style={styles.control}
+        style={[styles.control, isLabelInline && styles.inlineControl]}
       >
-        <AppText color="textMuted" style={styles.label}>
+        <AppText
+          size={isLabelInline ? 14 : 12}
+          color="textMuted"
+          style={styles.fixedText}
+        >
           {label}
         </AppText>
-        <AppText
-          size={isCompact ? 16 : 18}
-          weight={600}
-          color={text === '' ? 'textMuted' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={[
-            styles.amount,
-            isActive && isTextSelected && styles.selectedAmount,
-          ]}
-        >
-          {amount}
-        </AppText>
-        <AppText size={13} color="textMuted" style={styles.symbol}>
-          {symbol}
-        </AppText>
+        <Row gap={2} style={styles.value}>
+          <AppText
+            size={isCompact ? 16 : 18}
+            weight={600}
+            color={text === '' ? 'textMuted' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[
+              styles.amount,
+              isActive && isTextSelected && styles.selectedAmount,
+            ]}
+          >
+            {amount}
+          </AppText>
+          <AppText size={13} color="textMuted" style={styles.fixedText}>
+            {symbol}
+          </AppText>
+        </Row>
       </Pressable>
       {children}
     </View>
@@ -101,14 +113,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
   control: {
     flex: 1,
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
+    justifyContent: 'center',
+    paddingVertical: 2,
     paddingLeft: 14,
     paddingRight: 6,
   },
-  label: { flexGrow: 1, flexShrink: 1000, minWidth: 48 },
+  inlineControl: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  // The margin cancels the amount's padding, to align it with a label above.
+  value: { flexShrink: 1, marginLeft: -2 },
   amount: { paddingHorizontal: 2, borderRadius: 4 },
   selectedAmount: { backgroundColor: colors.warningTint },
-  symbol: { flexShrink: 0 },
+  fixedText: { flexShrink: 0 },
 }));

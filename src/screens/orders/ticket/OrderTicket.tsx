@@ -43,7 +43,7 @@ export function OrderTicket({ request, context, onClose }: OrderTicketProps) {
   }
 
   function confirmOrder() {
-    if (form.preview?.isFarFromLastPrice && !isWarningShown) {
+    if (form.preview?.priceDeviation && !isWarningShown) {
       setIsWarningShown(true);
     } else if (form.terms) {
       submitTerms(form.terms);

@@ -23,8 +23,7 @@ export function PriceWarning({
 }: PriceWarningProps) {
   const { t } = useTranslation();
   const block = useTradingBlock(context);
-  const referencePrice = terms?.stopPrice ?? context.lastPrice;
-  const expectedPrice = terms?.stopLimitPrice ?? preview?.avgFillPrice;
+  const deviation = preview?.priceDeviation;
   return (
     <SheetBody
       footer={
@@ -50,20 +49,20 @@ export function PriceWarning({
         title={t('ticket.warning.title')}
         message={t('ticket.warning.message')}
       />
-      {referencePrice && expectedPrice && (
+      {deviation && (
         <InsetPanel>
           <KeyValueRow
             label={t(
-              terms?.stopPrice
+              deviation.referenceType === 'stopPrice'
                 ? 'orders.stopPrice'
                 : 'ticket.warning.lastPrice',
             )}
-            value={formatAverageKrwPrice(referencePrice)}
+            value={formatAverageKrwPrice(deviation.referencePrice)}
           />
           <KeyValueRow
             emphasized
             label={t('ticket.averagePrice')}
-            value={formatAverageKrwPrice(expectedPrice)}
+            value={formatAverageKrwPrice(deviation.expectedPrice)}
           />
         </InsetPanel>
       )}

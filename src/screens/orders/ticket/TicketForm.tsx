@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountKeypad } from '../../../components/AmountKeypad';
 import { Button } from '../../../components/Button';
-import { ChoiceChip } from '../../../components/ChoiceChip';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
+import { PercentChips } from '../../../components/PercentChips';
 import { SheetBody } from '../../../components/SheetPanel';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import type { TicketField } from './ticketDraft';
@@ -103,17 +103,11 @@ export function TicketForm({
           isEditing={!isReviewing}
           onFocus={focusField}
         />
-        <Row gap={isCompact ? 4 : 8}>
-          {PERCENTAGES.map(percent => (
-            <ChoiceChip
-              key={percent}
-              fill
-              label={percent === 100 ? t('ticket.max') : `${percent}%`}
-              disabled={!form.limitPrice || form.availableAmount === '0'}
-              onPress={() => form.applyPercent(percent)}
-            />
-          ))}
-        </Row>
+        <PercentChips
+          percentages={PERCENTAGES}
+          disabled={!form.limitPrice || form.availableAmount === '0'}
+          onSelect={form.applyPercent}
+        />
         {!problem && <TicketHint form={form} />}
       </Column>
     </SheetBody>

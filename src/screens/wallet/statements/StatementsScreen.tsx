@@ -4,12 +4,16 @@ import {
   formatAmount,
   formatSignedKrw,
 } from '../../../../domain/format/amounts';
-import { getPresetPeriod } from '../../../../domain/portfolio/statement/statementPeriods';
+import {
+  STATEMENT_PRESETS,
+  getPresetPeriod,
+} from '../../../../domain/portfolio/statement/statementPeriods';
 import type { StatementFile } from '../../../../domain/portfolio/types';
 import { toKstDate } from '../../../../domain/time/kst';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card, InsetPanel } from '../../../components/Card';
+import { DateRangeFields } from '../../../components/DateRangeFields';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { StackHeader } from '../../../components/Header';
 import { IconDisc } from '../../../components/IconDisc';
@@ -20,7 +24,6 @@ import { useServices } from '../../../hooks/useServices';
 import { Section } from '../components/Section';
 import { SignedInScreen } from '../components/SignedInScreen';
 import { useAmountMask } from '../hooks/useAmountMask';
-import { DEFAULT_PRESET, PeriodFields } from './PeriodFields';
 import { useStatementExport } from './useStatementExport';
 
 function StatementSummary({ statement }: { statement: StatementFile }) {
@@ -50,9 +53,13 @@ function StatementSummary({ statement }: { statement: StatementFile }) {
 export function StatementsScreen() {
   const { t } = useTranslation();
   const today = toKstDate(useServices().clock.now());
-  const [period, setPeriod] = useState(getPresetPeriod(DEFAULT_PRESET, today));
+  const [period, setPeriod] = useState(getPresetPeriod('thisMonth', today));
   const { exportStatement, statement, error, isPending, reset } =
     useStatementExport();
+  const presets = STATEMENT_PRESETS.map(preset => ({
+    label: t(`wallet.statements.presets.${preset}`),
+    range: getPresetPeriod(preset, today),
+  }));
   const title = t('wallet.statements.title');
   const footer = (
     <>
@@ -92,14 +99,20 @@ export function StatementsScreen() {
               </Column>
             </Row>
           </Card>
-          <PeriodFields
-            period={period}
-            today={today}
-            onChange={nextPeriod => {
-              setPeriod(nextPeriod);
-              reset();
-            }}
-          />
+          <Section title={t('wallet.statements.period')}>
+            <DateRangeFields
+              presets={presets}
+              range={period}
+              today={today}
+              onChange={nextPeriod => {
+                setPeriod(nextPeriod);
+                reset();
+              }}
+            />
+            <AppText size={13} color="textMuted">
+              {t('wallet.statements.timeZoneNote')}
+            </AppText>
+          </Section>
           {statement && <StatementSummary statement={statement} />}
         </ScrollScreen>
       )}

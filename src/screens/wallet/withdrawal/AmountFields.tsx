@@ -11,8 +11,8 @@ import { getMarketId } from '../../../../domain/reference/marketId';
 import type { Asset } from '../../../../domain/reference/types';
 import { AppText } from '../../../components/AppText';
 import { InsetPanel } from '../../../components/Card';
-import { ChoiceChip } from '../../../components/ChoiceChip';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
+import { PercentChips } from '../../../components/PercentChips';
 import { TextField } from '../../../components/TextField';
 import { useLastPrice } from '../../../hooks/useMarketData';
 import { translateErrorCode } from '../../../i18n/translateError';
@@ -87,21 +87,11 @@ export function AmountFields({
           </AppText>
         }
       />
-      <Row gap={8}>
-        {QUICK_PERCENTAGES.map(percentage => (
-          <ChoiceChip
-            key={percentage}
-            fill
-            label={
-              percentage === 100
-                ? t('transfers.withdrawal.max')
-                : `${percentage}%`
-            }
-            disabled={maxAmount === '0'}
-            onPress={() => fillPercentage(percentage)}
-          />
-        ))}
-      </Row>
+      <PercentChips
+        percentages={QUICK_PERCENTAGES}
+        disabled={maxAmount === '0'}
+        onSelect={fillPercentage}
+      />
       <InsetPanel>
         <CostRows symbol={symbol} amount={amount} fee={asset.withdrawFee} />
       </InsetPanel>

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
+import { useSharedValueState } from '../../../../components/useSharedValueState';
 import { useServices } from '../../../../hooks/useServices';
 import type { CrosshairPoint } from '../gestures/useCrosshairGesture';
-import { useSharedValueState } from '../gestures/useSharedValueState';
 import { ChartLegends } from '../labels/ChartLegends';
 import type { LayerProps } from '../layerProps';
 import { Crosshair } from './Crosshair';

@@ -7,6 +7,7 @@ import {
   withDecay,
   withTiming,
 } from 'react-native-reanimated';
+import { useSharedValueState } from '../../../../components/useSharedValueState';
 import {
   DEFAULT_CANDLE_SPACING,
   getMinEndPosition,
@@ -17,7 +18,6 @@ import {
   type Viewport,
   type ViewportBounds,
 } from '../geometry/viewport';
-import { useSharedValueState } from './useSharedValueState';
 
 const INITIAL_VIEWPORT: Viewport = {
   endPosition: LIVE_POSITION,
