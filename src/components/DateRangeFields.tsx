@@ -14,6 +14,8 @@ export interface DateRange {
 
 interface DateRangeFieldsProps<Range> {
   presets: readonly { label: string; range: Range }[];
+  /** Set for labels that are too long to share one row. */
+  hasTwoPresetColumns?: boolean;
   range: Range;
   today: CalendarDate;
   onChange: (range: Range) => void;
@@ -22,6 +24,7 @@ interface DateRangeFieldsProps<Range> {
 /** Chips for the common ranges, above a start and an end date. */
 export function DateRangeFields<Range extends DateRange>({
   presets,
+  hasTwoPresetColumns,
   range,
   today,
   onChange,
@@ -37,15 +40,17 @@ export function DateRangeFields<Range extends DateRange>({
   const selectedPreset =
     matchingPresets.find(preset => preset.label === pressedLabel) ??
     matchingPresets[0];
-  const presetStyle =
-    presets.length % 2 === 0 ? styles.twoPerRow : styles.threePerRow;
 
   return (
     <Column gap={12}>
-      <Row wrap gap={8}>
+      <Row wrap gap={hasTwoPresetColumns ? 8 : 4}>
         {presets.map(preset => (
-          <Column key={preset.label} style={presetStyle}>
+          <Row
+            key={preset.label}
+            style={[styles.preset, hasTwoPresetColumns && styles.halfRow]}
+          >
             <ChoiceChip
+              fill
               label={preset.label}
               isSelected={preset === selectedPreset}
               onPress={() => {
@@ -53,7 +58,7 @@ export function DateRangeFields<Range extends DateRange>({
                 onChange(preset.range);
               }}
             />
-          </Column>
+          </Row>
         ))}
       </Row>
       <Row wrap gap={8}>
@@ -80,7 +85,7 @@ export function DateRangeFields<Range extends DateRange>({
 }
 
 const styles = StyleSheet.create({
-  twoPerRow: { flexGrow: 1, flexBasis: '40%' },
-  threePerRow: { flexGrow: 1, flexBasis: '30%' },
+  preset: { flexGrow: 1 },
+  halfRow: { flexBasis: '40%' },
   dateField: { flexGrow: 1, flexBasis: 160 },
 });

@@ -51,3 +51,12 @@ export function Divider() {
   const { colors } = useTheme();
   return <View style={{ height: 1, backgroundColor: colors.border }} />;
 }
+
+/** Overlays the top edge of a footer, so that showing it moves nothing. */
+export function FooterDivider() {
+  return (
+    <View style={{ position: 'absolute', top: 0, left: 0, right: 0 }}>
+      <Divider />
+    </View>
+  );
+}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Loadable, Paging } from '../hooks/loadable';
-import { useIsCompactScreen } from '../hooks/useIsCompactScreen';
 import { translateError } from '../i18n/translateError';
 import { PAGE_MARGIN } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -29,7 +28,6 @@ export function LoadableList<Item extends { id: string }>({
 }: LoadableListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isCompact = useIsCompactScreen();
   const { data, error, reload, loadMore, isLoadingMore } = loadable;
   return (
     <FlashList
@@ -44,11 +42,9 @@ export function LoadableList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListEmptyComponent={
-        <View style={!isCompact && (data ?? error) && styles.emptyState}>
-          <LoadableContent loadable={loadable} skeleton={skeleton}>
-            {() => emptyState}
-          </LoadableContent>
-        </View>
+        <LoadableContent loadable={loadable} skeleton={skeleton}>
+          {() => emptyState}
+        </LoadableContent>
       }
       ListFooterComponent={
         <View style={styles.footer}>
@@ -73,7 +69,7 @@ export function LoadableList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: PAGE_MARGIN },
-  emptyState: { paddingTop: '12%' },
+  // Growing lets an empty or error state centre itself.
+  content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
   footer: { paddingVertical: 12 },
 });

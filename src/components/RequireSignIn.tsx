@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { User } from '../../domain/auth/types';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useIsSignedOut } from '../hooks/useSession';
@@ -16,6 +17,16 @@ interface RequireSignInProps {
   /** Says what a visitor gets by signing in. */
   message: string;
   children: (user: User) => ReactNode;
+}
+
+/** Keeps the page margins, whether or not its parent already has them. */
+function PageSkeleton() {
+  const width = useWindowDimensions().width - 2 * PAGE_MARGIN;
+  return (
+    <Column style={{ width, alignSelf: 'center' }}>
+      <CardsSkeleton />
+    </Column>
+  );
 }
 
 /** Shows private content to a signed-in user, and Sign in to a visitor. */
@@ -39,14 +50,7 @@ export function RequireSignIn({ icon, message, children }: RequireSignInProps) {
     );
   }
   return (
-    <LoadableContent
-      loadable={user}
-      skeleton={
-        <Column style={{ paddingHorizontal: PAGE_MARGIN }}>
-          <CardsSkeleton />
-        </Column>
-      }
-    >
+    <LoadableContent loadable={user} skeleton={<PageSkeleton />}>
       {children}
     </LoadableContent>
   );

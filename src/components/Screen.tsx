@@ -4,18 +4,29 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MARGIN, type Spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
+import { FooterDivider } from './Layout';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollOverflow } from './useScrollOverflow';
+
+const CONTENT_BOTTOM_PADDING = 24;
 
 interface ScreenProps {
   /** A `TabHeader` or a `StackHeader`. */
   header?: ReactNode;
   /** Actions that stay visible, above the keyboard and the home bar. */
   footer?: ReactNode;
+  /** Set when the content scrolls behind the footer. */
+  hasFooterDivider?: boolean;
   children: ReactNode;
 }
 
 /** A page inside the safe area, for content that scrolls by itself. */
-export function Screen({ header, footer, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  hasFooterDivider,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -30,7 +41,12 @@ export function Screen({ header, footer, children }: ScreenProps) {
       >
         {header}
         <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            {hasFooterDivider && <FooterDivider />}
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -49,9 +65,13 @@ export function ScrollScreen({
   ...screenProps
 }: ScrollScreenProps) {
   const styles = useStyles();
+  const { isOverflowing, measureProps } = useScrollOverflow(
+    CONTENT_BOTTOM_PADDING,
+  );
   return (
-    <Screen {...screenProps}>
+    <Screen hasFooterDivider={isOverflowing} {...screenProps}>
       <ScrollView
+        {...measureProps}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={[styles.content, { gap }]}
@@ -69,7 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: 4,
-    paddingBottom: 24,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
   },
   footer: { gap: 8, paddingHorizontal: PAGE_MARGIN, paddingVertical: 12 },
 }));

@@ -24,7 +24,8 @@ import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { CoverableView } from './CoverableView';
 import { IconButton } from './IconButton';
-import { Row } from './Layout';
+import { FooterDivider, Row } from './Layout';
+import { useScrollOverflow } from './useScrollOverflow';
 
 export const SHEET_CLOSE_DURATION_MS = 220;
 const HANDLE_HEIGHT = 20;
@@ -49,9 +50,11 @@ export function SheetBody({
 }: Pick<SheetProps, 'footer' | 'children'>) {
   const styles = useStyles();
   const paddingTop = useIsCompactScreen() ? 8 : 12;
+  const { isOverflowing, measureProps } = useScrollOverflow();
   return (
     <>
       <ScrollView
+        {...measureProps}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -59,7 +62,10 @@ export function SheetBody({
         {children}
       </ScrollView>
       {footer ? (
-        <View style={[styles.footer, { paddingTop }]}>{footer}</View>
+        <View style={[styles.footer, { paddingTop }]}>
+          {isOverflowing && <FooterDivider />}
+          {footer}
+        </View>
       ) : null}
     </>
   );

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { radius, size } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { Card } from './Card';
 import { Column, Row } from './Layout';
 
 const PULSE_DURATION_MS = 700;
@@ -54,40 +55,63 @@ export function SkeletonBlock({
   );
 }
 
+function SkeletonRow() {
+  return (
+    <Row gap={12} style={{ height: size.listRow }}>
+      <SkeletonBlock width={36} height={36} borderRadius={radius.pill} />
+      <Column fill gap={8}>
+        <SkeletonBlock width="55%" height={14} />
+        <SkeletonBlock width="35%" height={12} />
+      </Column>
+      <Column gap={8} align="flex-end">
+        <SkeletonBlock width={84} height={14} />
+        <SkeletonBlock width={48} height={12} />
+      </Column>
+    </Row>
+  );
+}
+
 export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} gap={12} style={{ height: size.listRow }}>
-          <SkeletonBlock width={36} height={36} borderRadius={radius.pill} />
-          <Column fill gap={8}>
-            <SkeletonBlock width="55%" height={14} />
-            <SkeletonBlock width="35%" height={12} />
-          </Column>
-          <Column gap={8} align="flex-end">
-            <SkeletonBlock width={84} height={14} />
-            <SkeletonBlock width={48} height={12} />
-          </Column>
-        </Row>
+        <SkeletonRow key={index} />
       ))}
     </Skeleton>
   );
 }
 
-export function CardsSkeleton({
-  cardCount = 3,
-  cardHeight = 150,
-}: {
-  cardCount?: number;
-  cardHeight?: number;
-}) {
+/** Outlined cards, each with a heading row and an inset panel. */
+export function CardsSkeleton({ cardCount = 3 }: { cardCount?: number }) {
   return (
     <Skeleton>
       <Column gap={12}>
         {Array.from({ length: cardCount }, (_, index) => (
+          <Card key={index} gap={4} style={{ paddingTop: 4 }}>
+            <SkeletonRow />
+            <SkeletonBlock height={60} borderRadius={radius.control} />
+          </Card>
+        ))}
+      </Column>
+    </Skeleton>
+  );
+}
+
+/** Solid blocks, for content whose height is known. */
+export function BlocksSkeleton({
+  blockCount = 1,
+  height,
+}: {
+  blockCount?: number;
+  height: number;
+}) {
+  return (
+    <Skeleton>
+      <Column gap={12}>
+        {Array.from({ length: blockCount }, (_, index) => (
           <SkeletonBlock
             key={index}
-            height={cardHeight}
+            height={height}
             borderRadius={radius.card}
           />
         ))}

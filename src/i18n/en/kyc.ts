@@ -159,7 +159,7 @@ export const kyc = {
       'Enter your full name in Hangul or Latin letters, as on your ID.',
     birth_date_invalid: 'Choose your date of birth.',
     age_below_minimum: 'You must be 19 or older to use Naru.',
-    phone_invalid: 'Enter a Korean mobile number, such as 010-1234-5678.',
+    phone_invalid: 'Enter a Korean mobile number.',
     bank_required: 'Choose your bank.',
     bank_account_invalid: 'Enter an account number of 10 to 14 digits.',
     bank_account_in_use:

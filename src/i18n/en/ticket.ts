@@ -78,8 +78,11 @@ export const ticket = {
   },
   warning: {
     title: 'Check the price',
-    message:
-      'This order is expected to fill more than 5% from the market price.',
+    messages: {
+      lastPrice:
+        'This order is expected to fill more than 5% from the market price.',
+      stopPrice: 'This order could fill more than 5% from your stop price.',
+    },
     lastPrice: 'Last price',
     confirm: 'Place it anyway',
   },

@@ -76,7 +76,10 @@ export const ticket: typeof english = {
   },
   warning: {
     title: '가격을 확인해 주세요',
-    message: '예상 체결가가 시세와 5% 넘게 차이 나요.',
+    messages: {
+      lastPrice: '예상 체결가가 시세와 5% 넘게 차이 나요.',
+      stopPrice: '예상 체결가가 감시가와 5% 넘게 차이 나요.',
+    },
     lastPrice: '현재가',
     confirm: '그대로 주문',
   },

@@ -6,7 +6,7 @@ import type { EpochMs } from '../../../domain/time/duration';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { LoadableContent } from '../../components/LoadableContent';
-import { CardsSkeleton, RowsSkeleton } from '../../components/Skeleton';
+import { BlocksSkeleton, RowsSkeleton } from '../../components/Skeleton';
 import type { Loadable } from '../../hooks/loadable';
 import { PAGE_MARGIN } from '../../theme/tokens';
 import { SeasonStandings } from './SeasonStandings';
@@ -22,7 +22,7 @@ export function LoadableSeason({ season, now }: LoadableSeasonProps) {
   const navigation = useNavigation();
   const skeleton = (
     <Column gap={16} style={styles.skeleton}>
-      <CardsSkeleton cardCount={1} />
+      <BlocksSkeleton height={150} />
       <RowsSkeleton rowCount={3} />
     </Column>
   );

@@ -13,7 +13,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { LoadableList } from '../../components/LoadableList';
 import { LoadErrorNotice } from '../../components/LoadErrorNotice';
-import { CardsSkeleton } from '../../components/Skeleton';
+import { BlocksSkeleton } from '../../components/Skeleton';
 import { useLiveDocument, useUserQuery } from '../../hooks/useLiveData';
 import { useUserId } from '../../hooks/useSession';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -63,7 +63,7 @@ export function SeasonStandings({ season, now }: SeasonStandingsProps) {
     <Column gap={16} style={styles.header}>
       {rows && <LoadErrorNotice loadables={[leaderboard, ownEntries]} />}
       <SeasonCard season={season} now={now}>
-        {isEntryLoading && <CardsSkeleton cardCount={1} cardHeight={58} />}
+        {isEntryLoading && <BlocksSkeleton height={58} />}
         {entry && (
           <EntrySummary
             entry={entry}

@@ -79,6 +79,7 @@ export function MarketDetailScreen({ route }: ScreenProps<'MarketDetail'>) {
           }
         />
       }
+      hasFooterDivider
       footer={
         <>
           {isHalted ? (

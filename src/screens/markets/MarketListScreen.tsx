@@ -63,7 +63,7 @@ export function MarketListScreen() {
       }
     >
       <Column gap={12} style={styles.controls}>
-        <StaleBanner />
+        {listings.data && <StaleBanner />}
         <SearchField
           value={query}
           onChangeText={setQuery}

@@ -22,6 +22,7 @@ export function OrderReceiptScreen({ route }: ScreenProps<'OrderReceipt'>) {
   return (
     <Screen
       header={<StackHeader title={t('orders.receipt.title')} />}
+      hasFooterDivider
       footer={
         order?.isOpen && (
           <Row gap={8}>

@@ -7,7 +7,7 @@ import { StackHeader } from '../../components/Header';
 import { LoadableList } from '../../components/LoadableList';
 import { RequireSignIn } from '../../components/RequireSignIn';
 import { Screen } from '../../components/Screen';
-import { CardsSkeleton } from '../../components/Skeleton';
+import { BlocksSkeleton } from '../../components/Skeleton';
 import { usePagedQuery } from '../../hooks/usePagedData';
 import { EnquiryCard } from './EnquiryCard';
 
@@ -17,7 +17,7 @@ function EnquiryPages({ userId }: { userId: string }) {
   return (
     <LoadableList
       loadable={usePagedQuery(queryUserEnquiries(userId))}
-      skeleton={<CardsSkeleton cardHeight={84} />}
+      skeleton={<BlocksSkeleton blockCount={3} height={84} />}
       renderItem={({ item }) => (
         <View style={styles.item}>
           <EnquiryCard enquiry={item} />

@@ -12,7 +12,7 @@ import { StackHeader } from '../../components/Header';
 import { Column, Row } from '../../components/Layout';
 import { LoadErrorNotice } from '../../components/LoadErrorNotice';
 import { ScrollScreen } from '../../components/Screen';
-import { CardsSkeleton } from '../../components/Skeleton';
+import { BlocksSkeleton, CardsSkeleton } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import { useLiveDocument, useUserQuery } from '../../hooks/useLiveData';
 import { useUserId } from '../../hooks/useSession';
@@ -84,7 +84,7 @@ export function SupportScreen() {
       <OpeningHoursCard />
       {/* A visitor may be here because they cannot sign in. */}
       {!isSignedIn && contactDetails}
-      {isLoadingEnquiries && <CardsSkeleton cardCount={1} cardHeight={88} />}
+      {isLoadingEnquiries && <BlocksSkeleton height={88} />}
       {enquiries.data?.[0] && <RecentEnquiries enquiries={enquiries.data} />}
       <CommonQuestions />
       {isSignedIn && contactDetails}

@@ -1,7 +1,9 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { Column } from '../../../components/Layout';
+import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { useMarketData } from '../../../hooks/useMarketData';
 import { createChartModel, type ChartOptions } from './chartModel';
 import { ChartSkeleton } from './ChartSkeleton';
@@ -9,6 +11,16 @@ import { ChartStatus } from './ChartStatus';
 import { InteractiveChart } from './InteractiveChart';
 import { useCandles } from './useCandles';
 import { usePriceLevels } from './usePriceLevels';
+
+/** Centred, except on a short screen, which shows only the chart's top. */
+function ChartPlaceholder({ children }: { children: ReactNode }) {
+  const flexGrow = useIsCompactScreen() ? 0 : 1;
+  return (
+    <Column justify="center" style={{ flexGrow }}>
+      {children}
+    </Column>
+  );
+}
 
 /** Loads one series, and shows it or the state that it is in. */
 export function ChartBody({
@@ -29,19 +41,25 @@ export function ChartBody({
   );
 
   if (!candles) {
-    return error ? (
-      <ErrorState error={error} onRetry={reload} />
-    ) : (
-      <ChartSkeleton />
+    return (
+      <ChartPlaceholder>
+        {error ? (
+          <ErrorState error={error} onRetry={reload} />
+        ) : (
+          <ChartSkeleton />
+        )}
+      </ChartPlaceholder>
     );
   }
   if (!model) {
     return (
-      <EmptyState
-        icon="chart-line"
-        title={t('chart.emptyTitle')}
-        message={t('chart.emptyMessage')}
-      />
+      <ChartPlaceholder>
+        <EmptyState
+          icon="chart-line"
+          title={t('chart.emptyTitle')}
+          message={t('chart.emptyMessage')}
+        />
+      </ChartPlaceholder>
     );
   }
 

@@ -24,7 +24,7 @@ export function ChartDrawing({
       <ChartCanvas {...layerProps} levels={levels} isStale={isStale} />
       <TimeAxis {...layerProps} />
       <PriceAxis {...layerProps} levelLayout={levelLayout} isStale={isStale} />
-      <ExtremeMarks {...layerProps} />
+      <ExtremeMarks {...layerProps} levelLayout={levelLayout} />
       <LevelLabels model={model} levelLayout={levelLayout} />
     </>
   );

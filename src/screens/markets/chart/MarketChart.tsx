@@ -63,10 +63,7 @@ export const MarketChart = memo(function MarketChart({
         />
       </Row>
       {/* Every state is this tall, so that the page below does not move. */}
-      <Column
-        justify="center"
-        style={{ minHeight: createPaneLayout(indicatorIds).height }}
-      >
+      <Column style={{ minHeight: createPaneLayout(indicatorIds).height }}>
         <ChartBody
           key={`${market.id}_${interval}`}
           market={market}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { DecimalString } from '../../../../domain/money/decimal';
@@ -23,6 +23,8 @@ import { RecentTradeTable } from './RecentTradeTable';
 const PINNED_PRICE_HEIGHT = 32;
 const PINNED_HEIGHT = PINNED_PRICE_HEIGHT + size.touchTarget;
 
+type DetailTab = 'book' | 'trades' | 'orders';
+
 interface MarketDetailContentProps {
   market: Market;
   onOpenTicket: (request: TicketRequest) => void;
@@ -36,7 +38,8 @@ export function MarketDetailContent({
   const styles = useStyles();
   const refreshControl = useRefreshControl(useStores().marketData.reconnect);
   const orders = useMarketOrders(market.id);
-  const [tab, setTab] = useState<'book' | 'trades' | 'orders'>('book');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [tab, setTab] = useState<DetailTab>('book');
   const [viewportHeight, setViewportHeight] = useState(PINNED_HEIGHT);
   const [tabsOffset, setTabsOffset] = useState(Infinity);
   const [areTabsPinned, setAreTabsPinned] = useState(false);
@@ -52,6 +55,17 @@ export function MarketDetailContent({
     [market.id, onOpenTicket],
   );
 
+  /** Shows the tab from its first row, and leaves pinned tabs pinned. */
+  function selectTab(nextTab: DetailTab) {
+    setTab(nextTab);
+    if (areTabsPinned) {
+      scrollViewRef.current?.scrollTo({
+        y: tabsOffset - PINNED_PRICE_HEIGHT + 1,
+        animated: false,
+      });
+    }
+  }
+
   const tabs = (
     <UnderlineTabs
       options={[
@@ -63,13 +77,14 @@ export function MarketDetailContent({
         },
       ]}
       value={tab}
-      onChange={setTab}
+      onChange={selectTab}
     />
   );
 
   return (
     <View style={styles.container}>
       <ScrollView
+        ref={scrollViewRef}
         refreshControl={refreshControl}
         onLayout={({ nativeEvent }) =>
           setViewportHeight(nativeEvent.layout.height)
@@ -127,7 +142,7 @@ export function MarketDetailContent({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1, borderBottomWidth: 1, borderColor: colors.border },
+  container: { flex: 1 },
   summary: { paddingHorizontal: PAGE_MARGIN, paddingBottom: 12 },
   table: {
     paddingHorizontal: PAGE_MARGIN,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, useWindowDimensions } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { groupDigits } from '../../../../domain/format/amounts';
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Layout';
@@ -8,11 +8,10 @@ import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { radius, size } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
 
-/** At font scale 1. In a narrower window the label moves above the amount. */
-const MIN_INLINE_LABEL_WINDOW_WIDTH = 360;
-
 interface AmountFieldProps {
   label: string;
+  /** Otherwise the label is above the amount. */
+  isLabelInline: boolean;
   /** Keypad text, without grouping. */
   text: string;
   symbol: string;
@@ -28,6 +27,7 @@ interface AmountFieldProps {
 /** An amount that the in-app keypad edits. A long press pastes. */
 export function AmountField({
   label,
+  isLabelInline,
   text,
   symbol,
   isActive,
@@ -40,8 +40,6 @@ export function AmountField({
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactScreen();
-  const { width, fontScale } = useWindowDimensions();
-  const isLabelInline = width / fontScale >= MIN_INLINE_LABEL_WINDOW_WIDTH;
   const amount = groupDigits(text || '0');
   return (
     <View style={[styles.field, isCompact && styles.compactField]}>

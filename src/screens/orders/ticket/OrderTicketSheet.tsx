@@ -1,7 +1,7 @@
 import { LoadableContent } from '../../../components/LoadableContent';
 import { Sheet } from '../../../components/Sheet';
 import { SheetBody } from '../../../components/SheetPanel';
-import { CardsSkeleton } from '../../../components/Skeleton';
+import { BlocksSkeleton } from '../../../components/Skeleton';
 import { size } from '../../../theme/tokens';
 import { OrderTicket } from './OrderTicket';
 import type { TicketRequest } from './ticketRequest';
@@ -19,7 +19,7 @@ function LoadedOrderTicket({
       loadable={useTicketContext(request)}
       skeleton={
         <SheetBody>
-          <CardsSkeleton cardCount={11} cardHeight={size.button} />
+          <BlocksSkeleton blockCount={11} height={size.button} />
         </SheetBody>
       }
     >

@@ -15,7 +15,7 @@ interface PriceWarningProps {
   onEdit: () => void;
 }
 
-/** Asks again before an order that would fill over 5% from the market. */
+/** Asks again before an order that would fill over 5% from its reference price. */
 export function PriceWarning({
   form: { terms, preview, context },
   onConfirm,
@@ -24,6 +24,7 @@ export function PriceWarning({
   const { t } = useTranslation();
   const block = useTradingBlock(context);
   const deviation = preview?.priceDeviation;
+  const referenceType = deviation?.referenceType ?? 'lastPrice';
   return (
     <SheetBody
       footer={
@@ -47,13 +48,13 @@ export function PriceWarning({
         icon="alert-outline"
         tone="warning"
         title={t('ticket.warning.title')}
-        message={t('ticket.warning.message')}
+        message={t(`ticket.warning.messages.${referenceType}`)}
       />
       {deviation && (
         <InsetPanel>
           <KeyValueRow
             label={t(
-              deviation.referenceType === 'stopPrice'
+              referenceType === 'stopPrice'
                 ? 'orders.stopPrice'
                 : 'ticket.warning.lastPrice',
             )}

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatAssetAmount } from '../../../../domain/format/amounts';
 import { calculateMinQty } from '../../../../domain/trading/ticket/ticketSizes';
 import { ErrorText } from '../../../components/ErrorText';
@@ -16,6 +16,9 @@ import type { FieldEditor } from './useFieldEditor';
 import type { OrderForm } from './useOrderForm';
 
 const STEP_ICONS = { down: 'minus', up: 'plus' } as const;
+
+/** The window width, at font scale 1, that fits a label beside its amount. */
+const MIN_INLINE_WIDTHS = { shortLabels: 320, longLabels: 360 };
 
 function MinimumQtyButton({ form }: { form: OrderForm }) {
   const { t } = useTranslation();
@@ -52,9 +55,14 @@ export function TicketFields({
   onFocus,
 }: TicketFieldsProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isOco = form.orderType === 'oco';
+  const isLabelInline =
+    width / fontScale >=
+    MIN_INLINE_WIDTHS[isOco ? 'longLabels' : 'shortLabels'];
 
   function getLabel(field: TicketField) {
-    const isTakeProfit = field === 'price' && form.orderType === 'oco';
+    const isTakeProfit = field === 'price' && isOco;
     return t(`ticket.fields.${isTakeProfit ? 'takeProfitPrice' : field}`);
   }
 
@@ -74,6 +82,7 @@ export function TicketFields({
       <Fragment key={field}>
         <AmountField
           label={label}
+          isLabelInline={isLabelInline}
           text={form.texts[field] ?? ''}
           symbol={getFieldSymbol(field, form.context.market)}
           isActive={isEditing && field === editor.activeField}

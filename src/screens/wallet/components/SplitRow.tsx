@@ -3,17 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/Layout';
 
 interface SplitRowProps {
-  align?: 'center' | 'flex-start';
   children: [ReactNode, ReactNode];
 }
 
 /** Two items at opposite edges. If they do not fit, the second moves below. */
-export function SplitRow({
-  align = 'center',
-  children: [leading, trailing],
-}: SplitRowProps) {
+export function SplitRow({ children: [leading, trailing] }: SplitRowProps) {
   return (
-    <Row wrap align={align} style={styles.row}>
+    <Row wrap style={styles.row}>
       {leading}
       <Column align="flex-end" style={styles.trailing}>
         {trailing}

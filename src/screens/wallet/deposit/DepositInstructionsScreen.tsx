@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../../components/Header';
 import { LoadableContent } from '../../../components/LoadableContent';
 import { ScrollScreen } from '../../../components/Screen';
-import { CardsSkeleton } from '../../../components/Skeleton';
+import { BlocksSkeleton } from '../../../components/Skeleton';
 import { useCallQuery } from '../../../hooks/useCallQuery';
 import { useAsset } from '../../../hooks/useMarketData';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -17,7 +17,7 @@ function DepositContent({ symbol, title }: { symbol: string; title: string }) {
   const instructions = useCallQuery('getDepositInstructions', { symbol });
   const destination =
     instructions.data?.type === 'coin' ? instructions.data : undefined;
-  const skeleton = <CardsSkeleton cardCount={1} cardHeight={360} />;
+  const skeleton = <BlocksSkeleton height={360} />;
   return (
     <ScrollScreen
       header={

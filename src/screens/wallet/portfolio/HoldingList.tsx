@@ -4,7 +4,7 @@ import type { Balance } from '../../../../domain/ledger/types';
 import { listHoldings } from '../../../../domain/portfolio/listHoldings';
 import { Column } from '../../../components/Layout';
 import { LoadableList } from '../../../components/LoadableList';
-import { CardsSkeleton, RowsSkeleton } from '../../../components/Skeleton';
+import { BlocksSkeleton, RowsSkeleton } from '../../../components/Skeleton';
 import { StaleBanner } from '../../../components/StaleBanner';
 import { useBalances } from '../../../hooks/useBalances';
 import { BalanceCard } from './BalanceCard';
@@ -40,7 +40,7 @@ export function HoldingList() {
       emptyState={<FundingPrompt />}
       skeleton={
         <Column gap={16}>
-          <CardsSkeleton cardCount={1} cardHeight={216} />
+          <BlocksSkeleton height={216} />
           <RowsSkeleton rowCount={5} />
         </Column>
       }

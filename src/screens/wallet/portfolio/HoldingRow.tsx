@@ -58,21 +58,19 @@ export const HoldingRow = memo(function HoldingRow({
           )}
         </SplitRow>
         {symbol !== KRW && (
-          <SplitRow align="flex-start">
-            <Column>
-              <AppText size={13} color="textMuted">
-                {maskAmount(formatAssetAmount(qty, symbol))}
-              </AppText>
-              {avgCostKrw !== undefined && (
-                <AppText size={13} color="textMuted">
-                  {t('wallet.averageCost', {
-                    price: maskAmount(formatAveragePrice(avgCostKrw)),
-                  })}
-                </AppText>
-              )}
-            </Column>
+          <SplitRow>
+            <AppText size={13} color="textMuted">
+              {maskAmount(formatAssetAmount(qty, symbol))}
+            </AppText>
             {unrealised && <PnlText pnl={unrealised} size={13} weight={500} />}
           </SplitRow>
+        )}
+        {symbol !== KRW && avgCostKrw !== undefined && (
+          <AppText size={13} color="textMuted">
+            {t('wallet.averageCost', {
+              price: maskAmount(formatAveragePrice(avgCostKrw)),
+            })}
+          </AppText>
         )}
         {symbol === KRW && locked !== '0' && (
           <AppText size={13} color="textMuted">

@@ -4,7 +4,7 @@ import { StackHeader } from '../../../components/Header';
 import { LoadableContent } from '../../../components/LoadableContent';
 import { MenuGroup, MenuRow } from '../../../components/Menu';
 import { ScrollScreen } from '../../../components/Screen';
-import { CardsSkeleton } from '../../../components/Skeleton';
+import { BlocksSkeleton } from '../../../components/Skeleton';
 import { StaleBanner } from '../../../components/StaleBanner';
 import { useBalances } from '../../../hooks/useBalances';
 import { HideBalancesButton } from '../components/HideBalancesButton';
@@ -30,7 +30,7 @@ export function ProfitLossScreen() {
         >
           <LoadableContent
             loadable={balances}
-            skeleton={<CardsSkeleton cardHeight={200} />}
+            skeleton={<BlocksSkeleton blockCount={3} height={200} />}
           >
             {holdings => (
               <>

@@ -15,7 +15,7 @@ import { AppText } from '../../../components/AppText';
 import { Column, Row } from '../../../components/Layout';
 import { LoadableContent } from '../../../components/LoadableContent';
 import { PillSwitch } from '../../../components/PillSwitch';
-import { CardsSkeleton } from '../../../components/Skeleton';
+import { BlocksSkeleton } from '../../../components/Skeleton';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { HeadlineAmount } from '../components/HeadlineAmount';
 import { PnlText } from '../components/PnlText';
@@ -59,7 +59,7 @@ export function ValueHistorySection({
       </Column>
       <LoadableContent
         loadable={points}
-        skeleton={<CardsSkeleton cardCount={1} cardHeight={CHART_HEIGHT} />}
+        skeleton={<BlocksSkeleton height={CHART_HEIGHT} />}
       >
         {data => (
           <Column gap={4}>

@@ -102,6 +102,7 @@ export function StatementsScreen() {
           <Section title={t('wallet.statements.period')}>
             <DateRangeFields
               presets={presets}
+              hasTwoPresetColumns
               range={period}
               today={today}
               onChange={nextPeriod => {

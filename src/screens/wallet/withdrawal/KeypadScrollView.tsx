@@ -5,6 +5,8 @@ import { Column } from '../../../components/Layout';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { PAGE_MARGIN } from '../../../theme/tokens';
 
+const KEYPAD_FIELDS_GAP = 12;
+
 interface KeypadScrollViewProps {
   isKeypadOpen: boolean;
   onCloseKeypad: () => void;
@@ -53,7 +55,8 @@ export function KeypadScrollView({
         gap={16}
         onFocus={onCloseKeypad}
         onLayout={({ nativeEvent: { layout } }) => {
-          keypadFieldsOffset.current = layout.y + layout.height;
+          keypadFieldsOffset.current =
+            layout.y + layout.height + KEYPAD_FIELDS_GAP;
         }}
       >
         {children}
@@ -64,6 +67,6 @@ export function KeypadScrollView({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 4 },
-  keypadFields: { paddingTop: 12 },
+  content: { paddingHorizontal: PAGE_MARGIN, paddingTop: 4, paddingBottom: 8 },
+  keypadFields: { paddingTop: KEYPAD_FIELDS_GAP },
 });

@@ -77,7 +77,7 @@ export function WithdrawalForm({
 
   return (
     <FormProvider {...form}>
-      <Screen header={header} footer={footer}>
+      <Screen header={header} footer={footer} hasFooterDivider>
         <KeypadScrollView
           isKeypadOpen={isKeypadOpen}
           onCloseKeypad={() => setIsKeypadOpen(false)}

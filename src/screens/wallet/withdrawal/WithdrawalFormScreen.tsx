@@ -3,7 +3,7 @@ import type { User } from '../../../../domain/auth/types';
 import { ErrorState } from '../../../components/ErrorState';
 import { StackHeader } from '../../../components/Header';
 import { ScrollScreen } from '../../../components/Screen';
-import { CardsSkeleton } from '../../../components/Skeleton';
+import { BlocksSkeleton } from '../../../components/Skeleton';
 import { useCallQuery } from '../../../hooks/useCallQuery';
 import { useAsset } from '../../../hooks/useMarketData';
 import type { RootRoutes, ScreenProps } from '../../../navigation/routes';
@@ -48,7 +48,7 @@ function WithdrawalLoader({
       {failure ? (
         <ErrorState error={failure.error} onRetry={failure.reload} />
       ) : (
-        <CardsSkeleton cardCount={4} cardHeight={72} />
+        <BlocksSkeleton blockCount={4} height={72} />
       )}
     </ScrollScreen>
   );
