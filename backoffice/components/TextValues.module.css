@@ -32,7 +32,6 @@
   gap: 2px;
 
   code {
-    font-family: inherit;
     font-variant-numeric: tabular-nums;
     overflow-wrap: anywhere;
     text-wrap: balance;

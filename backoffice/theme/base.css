@@ -13,7 +13,7 @@ body {
     system-ui,
     sans-serif;
   /* Pretendard would draw the x of 0x12 as a multiplication sign. */
-  font-variant-ligatures: no-contextual;
+  font-variant-ligatures: none;
   -webkit-font-smoothing: antialiased;
 }
 
@@ -38,6 +38,12 @@ textarea {
 a {
   color: inherit;
   text-decoration: none;
+}
+
+/* Pretendard's ss06 tells l from I in an address or an id. */
+code {
+  font-family: inherit;
+  font-feature-settings: 'ss06';
 }
 
 strong {

@@ -58,6 +58,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: 24 },
-  text: { maxWidth: 256 },
+  text: { maxWidth: 280 },
   action: { minWidth: 190, marginTop: 4 },
 });

@@ -27,6 +27,13 @@ export function createTimeFormat(t: TFunction, clock: Clock) {
       ? format(time, t('common.time.monthDayPattern'))
       : formatDate(time);
 
+  /** "1 Jan – 31 Mar". Both dates have a year if either is in another year. */
+  function formatDateRange(firstDate: CalendarDate, lastDate: CalendarDate) {
+    const times = [firstDate, lastDate].map(date => parseISO(date).getTime());
+    const isCurrentYear = times.every(time => isSameYear(time, clock.now()));
+    return times.map(isCurrentYear ? formatShortDate : formatDate).join(' – ');
+  }
+
   /** For a past event: "Today 09:32", "Yesterday 22:47", "3 Jan 08:00". */
   function formatEventTime(time: EpochMs): string {
     const values = { time: formatClockTime(time) };
@@ -58,6 +65,7 @@ export function createTimeFormat(t: TFunction, clock: Clock) {
     formatClockSeconds,
     formatDate,
     formatShortDate,
+    formatDateRange,
     formatEventTime,
     formatDeadline,
     formatCalendarDate: (date: CalendarDate) =>

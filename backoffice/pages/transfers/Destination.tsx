@@ -32,7 +32,7 @@ export function DestinationText({
   }
   return (
     <CaptionedText
-      text={<span title={address}>{abbreviateAddress(address)}</span>}
+      text={<code title={address}>{abbreviateAddress(address)}</code>}
       caption={
         memo === undefined
           ? destinationOwner && describeOwner(destinationOwner)

@@ -1,17 +1,13 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { getSeasonDates, getSeasonState } from '../../../domain/league/seasons';
 import type { LeagueSeason } from '../../../domain/league/types';
 import { DAY_MS, type EpochMs } from '../../../domain/time/duration';
-import type { CalendarDate } from '../../../domain/time/kst';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 /** Returns a function that gives "1 Jan – 31 Mar · 82 days left". */
 export function useSeasonText(now: EpochMs) {
   const { t } = useTranslation();
-  const { formatShortDate } = useTimeFormat();
-  const formatDay = (date: CalendarDate) =>
-    formatShortDate(parseISO(date).getTime());
+  const { formatDateRange } = useTimeFormat();
 
   function formatProgress(season: LeagueSeason): string {
     switch (getSeasonState(season, now)) {
@@ -32,6 +28,6 @@ export function useSeasonText(now: EpochMs) {
 
   return function formatSeasonPeriod(season: LeagueSeason): string {
     const { firstDate, lastDate } = getSeasonDates(season);
-    return `${formatDay(firstDate)} – ${formatDay(lastDate)} · ${formatProgress(season)}`;
+    return `${formatDateRange(firstDate, lastDate)} · ${formatProgress(season)}`;
   };
 }

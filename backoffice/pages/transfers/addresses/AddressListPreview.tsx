@@ -43,8 +43,8 @@ export function AddressListPreview({
       <FactList
         facts={{
           'Valid addresses': addresses.length,
-          First: addresses[0],
-          Last: addresses.at(-1),
+          First: <code>{addresses[0]}</code>,
+          Last: <code>{addresses.at(-1)}</code>,
           'Repeats skipped': duplicateCount || undefined,
           'Headings skipped':
             headings.join(' / ').slice(0, MAX_VISIBLE_LINE_LENGTH) || undefined,

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   Easing,
+  cancelAnimation,
   useDerivedValue,
   useReducedMotion,
   useSharedValue,
@@ -32,13 +34,16 @@ export function useCarousel(cardPitch: number) {
   const roundedPosition = useDerivedValue(() => Math.round(position.get()));
   const nearestPosition = useSharedValueState(roundedPosition, 0);
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (!isMotionReduced) {
-      const drift = withRepeat(withTiming(PAGE_COUNT, DRIFT_TIMING), -1);
-      position.set(withDelay(DRIFT_DELAY_MS, drift));
+    if (isMotionReduced || !isFocused) {
+      return undefined;
     }
-  }, [isMotionReduced, position]);
+    const cycle = withTiming(position.get() + PAGE_COUNT, DRIFT_TIMING);
+    position.set(withDelay(DRIFT_DELAY_MS, withRepeat(cycle, -1)));
+    return () => cancelAnimation(position);
+  }, [isMotionReduced, isFocused, position]);
 
   const moveToPosition = (nextPosition: number) => {
     'worklet';
