@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
-import { lineHeights } from '../../../theme/tokens';
+import { MAX_FONT_SCALE, lineHeights } from '../../../theme/tokens';
 import { Entrance } from '../Entrance';
 import { BackgroundGlow } from './BackgroundGlow';
 import { PageDots } from './PageDots';
@@ -28,7 +28,13 @@ const COMPACT_LAYOUT = {
 export function WelcomeCarousel() {
   const { t } = useTranslation();
   const layout = useIsCompactScreen() ? COMPACT_LAYOUT : REGULAR_LAYOUT;
-  const cardHeight = useWindowDimensions().height * layout.cardHeightRatio;
+  const { height, fontScale } = useWindowDimensions();
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  // Fits the longest message, so that the strip does not move as pages change.
+  const messageLineCount = textScale > 1 ? 3 : 2;
+  const messageHeight =
+    messageLineCount * lineHeights[layout.messageSize] * textScale;
+  const cardHeight = (height * layout.cardHeightRatio) / textScale;
   const cardWidth = (cardHeight * 3) / 4;
   const { position, nearestPosition, moveToPosition, dragGesture } =
     useCarousel(cardWidth);
@@ -82,7 +88,7 @@ export function WelcomeCarousel() {
             size={layout.messageSize}
             color="textMuted"
             align="center"
-            style={{ minHeight: 2 * lineHeights[layout.messageSize] }}
+            style={{ minHeight: messageHeight }}
           >
             {t(`auth.welcome.pages.${page.name}.message`)}
           </AppText>
