@@ -62,7 +62,11 @@ test.describe('routes without their data', () => {
     await page.clock.install();
     const { customToken } = await exchange.createUser();
     await app.launch();
-    await page.evaluate(token => window.previewControls.services.auth.signInWithCustomToken(token), customToken);
+    await page.evaluate(
+      token =>
+        window.previewControls.services.auth.signInWithCustomToken(token),
+      customToken,
+    );
     await app.navigate('Statements');
     await expect(page.getByText(t('wallet.statements.export'))).toBeVisible();
   });
@@ -72,6 +76,11 @@ test.describe('routes without their data', () => {
     await page.route('**', route =>
       route.request().method() === 'POST' ? undefined : route.continue(),
     );
+    // After 10 s without a response, Firestore would fail a read at once.
+    await page.evaluate(() => {
+      window.previewControls.services.database.readQuery = () =>
+        new Promise(() => undefined);
+    });
     await visitRoutes(app, DATA_ROUTES, fileName =>
       captureScreen(`loading/${fileName}`, page.getByRole('progressbar')),
     );
