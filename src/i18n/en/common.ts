@@ -46,7 +46,7 @@ export const common = {
   },
   errors: {
     offline: 'You’re offline. Check your connection and try again.',
-    timeout: 'Naru took too long to answer. Please try again.',
+    timeout: 'Naru took too long to answer. Try again.',
     no_response: 'We couldn’t reach Naru. Check your connection and try again.',
     unexpected_error: 'Something went wrong on our side. Please try again.',
     server_busy: 'Naru is very busy right now. Try again in a moment.',
