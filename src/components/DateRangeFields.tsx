@@ -85,7 +85,7 @@ export function DateRangeFields<Range extends DateRange>({
 }
 
 const styles = StyleSheet.create({
-  preset: { flexGrow: 1 },
+  preset: { flexGrow: 1, minWidth: 36 },
   halfRow: { flexBasis: '40%' },
   dateField: { flexGrow: 1, flexBasis: 160 },
 });

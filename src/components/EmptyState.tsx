@@ -43,7 +43,12 @@ export function EmptyState({
         <AppText role="heading" size={18} weight={600} align="center">
           {title}
         </AppText>
-        <AppText color="textMuted" align="center" textBreakStrategy="balanced">
+        <AppText
+          color="textMuted"
+          align="center"
+          textBreakStrategy="balanced"
+          lineBreakStrategyIOS="standard"
+        >
           {message}
         </AppText>
       </Column>
@@ -58,6 +63,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: 24 },
-  text: { maxWidth: 280 },
+  text: { maxWidth: 256 },
   action: { minWidth: 190, marginTop: 4 },
 });
