@@ -17,7 +17,10 @@ const TEST_PORT_OFFSET = 20;
 async function runCommand([command, ...commandArguments]: string[]) {
   if (!command) {
     console.log('The test backend is ready. Press Ctrl-C to stop it.');
-    await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    // The listeners stay, because npm and tsx each repeat the signal.
+    await new Promise(resolve =>
+      process.on('SIGINT', resolve).on('SIGTERM', resolve),
+    );
     return 0;
   }
   const child = spawn(command, commandArguments, { stdio: 'inherit' });
