@@ -8,11 +8,9 @@ import { RefusalError } from '../../domain/core/RefusalError';
 import type { Observer, Unsubscribe } from '../services/databaseService';
 import { watchWithRetry } from '../services/watchWithRetry';
 import type { Loadable } from './loadable';
-import { useIsOffline } from './useIsOffline';
+import { useOfflineError } from './useOfflineError';
 import { useServices } from './useServices';
 import { useUserId } from './useSession';
-
-const OFFLINE_ERROR = new RefusalError('offline');
 
 /**
  * Listens only while the screen is focused. The last result stays in the query
@@ -25,7 +23,7 @@ function useLiveData<Data>(
 ): Loadable<Data> {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const isOffline = useIsOffline();
+  const offlineError = useOfflineError();
   const [error, setError] = useState<RefusalError>();
   const [attemptCount, reload] = useReducer((count: number) => count + 1, 0);
   const { data } = useQuery<Data>({
@@ -60,7 +58,7 @@ function useLiveData<Data>(
     };
   }, [key, watch, isFocused, attemptCount, queryClient]);
 
-  return { data, error: isOffline ? OFFLINE_ERROR : error, reload };
+  return { data, error: offlineError ?? error, reload };
 }
 
 /** An undefined `spec` listens to nothing. */

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import type { CollectionName, DocumentOf } from '../../domain/contract';
 import type { QuerySpec } from '../../domain/core/query';
 import type { Loadable, Paging } from './loadable';
+import { useOfflineError } from './useOfflineError';
 import { useServices } from './useServices';
 
 const DEFAULT_PAGE_SIZE = 20;
@@ -19,6 +20,7 @@ export function usePagedData<Item, Cursor>(
   queryKey: readonly unknown[],
   loadPage: (cursor: Cursor | undefined) => Promise<Page<Item, Cursor>>,
 ): Loadable<Item[]> & Paging {
+  const offlineError = useOfflineError();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(pageParam as Cursor | undefined),
@@ -33,7 +35,7 @@ export function usePagedData<Item, Cursor>(
   const canLoadMore = query.hasNextPage && !query.isFetching;
   return {
     data: items,
-    error: query.error ?? undefined,
+    error: query.error ? (offlineError ?? query.error) : undefined,
     reload: query.refetch,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {

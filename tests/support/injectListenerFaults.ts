@@ -26,7 +26,7 @@ export function injectListenerFaults(
 
     function failListener() {
       closeListener();
-      observer.onError(new RefusalError('offline'));
+      observer.onError(new RefusalError('no_response'));
     }
 
     if (collection === targetCollection) {

@@ -35,7 +35,7 @@ import {
 import type { DatabaseService, Observer } from '../databaseService';
 
 const ERROR_CODE_BY_STATUS: Record<string, ErrorCode> = {
-  unavailable: 'offline',
+  unavailable: 'no_response',
   'deadline-exceeded': 'timeout',
   'permission-denied': 'session_required',
 };
