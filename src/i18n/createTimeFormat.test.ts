@@ -28,6 +28,9 @@ it('formats a deadline on the next day as tomorrow', () => {
 it.each([
   ['2027-01-01', '2027-03-31', '1 Jan – 31 Mar'],
   ['2026-11-10', '2027-01-01', '10 Nov 2026 – 1 Jan 2027'],
-])('formats the range from %s to %s as %s', (firstDate, lastDate, expectedText) => {
-  expect(english.formatDateRange(firstDate, lastDate)).toBe(expectedText);
-});
+])(
+  'formats the range from %s to %s as %s',
+  (firstDate, lastDate, expectedText) => {
+    expect(english.formatDateRange(firstDate, lastDate)).toBe(expectedText);
+  },
+);

@@ -35,7 +35,9 @@ export const MarketRow = memo(function MarketRow({
   const { width, fontScale } = useWindowDimensions();
   const ticker = useTicker(market.id);
   const isStale = useMarketData(state => state.feedState === 'stale');
-  const changeColor = isStale ? 'textMuted' : getChangeColor(ticker?.change24hPct);
+  const changeColor = isStale
+    ? 'textMuted'
+    : getChangeColor(ticker?.change24hPct);
   const name = getLocalName(asset, language);
   const price = ticker
     ? formatPrice(ticker.last, market.tickSize)
@@ -67,10 +69,7 @@ export const MarketRow = memo(function MarketRow({
         </AppText>
       </Column>
       {ticker && width / fontScale >= MIN_SPARKLINE_WINDOW_WIDTH && (
-        <Sparkline
-          prices={ticker.sparkline}
-          color={changeColor}
-        />
+        <Sparkline prices={ticker.sparkline} color={changeColor} />
       )}
       {ticker ? (
         <Column align="flex-end" style={styles.price}>
