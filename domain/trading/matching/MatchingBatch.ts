@@ -1,3 +1,4 @@
+import { indexById } from '../../core/indexById';
 import { getBalanceId, type BalanceKey } from '../../ledger/accounts';
 import { Decimal, addAmounts, type DecimalString } from '../../money/decimal';
 import type { MatchingState, Order, QueueName } from '../types';
@@ -42,9 +43,7 @@ export class MatchingBatch {
     const queuedOrders = Object.values(queuePrefixes).flatMap(
       prefix => prefix.orders,
     );
-    this.storedOrders = new Map(
-      [...orders, ...queuedOrders].map(order => [order.id, order]),
-    );
+    this.storedOrders = indexById([...orders, ...queuedOrders]);
     this.availableAmounts = new Map(
       balances.map(balance => [balance.id, balance.available]),
     );

@@ -1,3 +1,4 @@
+import { indexById } from '../../../domain/core/indexById';
 import type { LedgerEntry } from '../../../domain/ledger/types';
 import {
   toStatementRows,
@@ -6,7 +7,6 @@ import {
 import { getFillId } from '../../../domain/trading/settlement/tradingEvents';
 import type { ReadScope } from '../core/firestore';
 import { readDocumentGroups } from '../core/readDocumentGroups';
-import { indexById } from './indexById';
 
 function getRowFillId({ entryId, event }: StatementRow): string | undefined {
   return 'orderId' in event ? getFillId(entryId, event.type) : undefined;

@@ -1,3 +1,4 @@
+import { indexById } from '../../../domain/core/indexById';
 import type { User } from '../../../domain/auth/types';
 import { documentIdSchema } from '../../../domain/core/schemas';
 import {
@@ -19,7 +20,7 @@ async function searchCustomers(
     readQuery(scope, queryCustomersByPrefix('legalName', text)),
   ]);
   const users = matches.flat().filter(user => user !== undefined);
-  return [...new Map(users.map(user => [user.id, user])).values()];
+  return [...indexById(users).values()];
 }
 
 export const listCustomers: CallHandler<'listCustomers'> = async (

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { indexById } from '../../../domain/core/indexById';
 import {
   calculateLevelChanges,
   createPriceLevel,
@@ -48,7 +49,7 @@ async function readDeeperLevels(
       : [],
   ]);
   const storedLevels = levels.flat().filter(level => level !== undefined);
-  return [...new Map(storedLevels.map(level => [level.id, level])).values()];
+  return [...indexById(storedLevels).values()];
 }
 
 function writeDeeperLevels(
