@@ -1,8 +1,12 @@
-/** The result of every data hook. With neither data nor error, it is loading. */
+/** The result of every data hook. */
 export interface Loadable<Data> {
   data: Data | undefined;
   error: Error | undefined;
   reload: () => unknown;
+}
+
+export function isLoading({ data, error }: Loadable<unknown>): boolean {
+  return data === undefined && error === undefined;
 }
 
 /** `data` derived from `sources`, with their first error and a joint reload. */

@@ -14,6 +14,7 @@ import { Column, Row } from '../../components/Layout';
 import { LoadableList } from '../../components/LoadableList';
 import { LoadErrorNotice } from '../../components/LoadErrorNotice';
 import { BlocksSkeleton } from '../../components/Skeleton';
+import { isLoading } from '../../hooks/loadable';
 import { useLiveDocument, useUserQuery } from '../../hooks/useLiveData';
 import { useUserId } from '../../hooks/useSession';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -38,8 +39,7 @@ export function SeasonStandings({ season, now }: SeasonStandingsProps) {
     queryOwnLeagueEntry(userId, season.id),
   );
   const entry = ownEntries.data?.[0];
-  const isEntryLoading =
-    useUserId() !== undefined && !ownEntries.data && !ownEntries.error;
+  const isEntryLoading = useUserId() !== undefined && isLoading(ownEntries);
   const state = getSeasonState(season, now);
   const rows = (leaderboard.data === null ? [] : leaderboard.data?.rows)?.map(
     row => ({

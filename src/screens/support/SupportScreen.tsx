@@ -14,6 +14,7 @@ import { LoadErrorNotice } from '../../components/LoadErrorNotice';
 import { ScrollScreen } from '../../components/Screen';
 import { BlocksSkeleton, CardsSkeleton } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
+import { isLoading } from '../../hooks/loadable';
 import { useLiveDocument, useUserQuery } from '../../hooks/useLiveData';
 import { useUserId } from '../../hooks/useSession';
 import { CommonQuestions } from './CommonQuestions';
@@ -56,13 +57,12 @@ export function SupportScreen() {
   const enquiries = useUserQuery(userId =>
     queryUserEnquiries(userId, RECENT_ENQUIRY_COUNT),
   );
-  const isLoadingContacts = contacts.data === undefined && !contacts.error;
-  const contactDetails = isLoadingContacts ? (
+  const contactDetails = isLoading(contacts) ? (
     <CardsSkeleton cardCount={1} />
   ) : (
     contacts.data && <ContactDetails contacts={contacts.data} />
   );
-  const isLoadingEnquiries = isSignedIn && !enquiries.data && !enquiries.error;
+  const isLoadingEnquiries = isSignedIn && isLoading(enquiries);
 
   return (
     <ScrollScreen
