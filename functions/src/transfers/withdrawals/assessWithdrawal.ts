@@ -1,5 +1,7 @@
 import type { User } from '../../../../domain/auth/types';
 import { RefusalError } from '../../../../domain/core/RefusalError';
+import { getBalanceId } from '../../../../domain/ledger/accounts';
+import type { DecimalString } from '../../../../domain/money/decimal';
 import { KRW, type Asset } from '../../../../domain/reference/types';
 import {
   getDestinationKey,
@@ -17,7 +19,7 @@ import {
   findReviewReasons,
 } from '../../../../domain/transfers/withdrawalReview';
 import type { ServerDependencies } from '../../core/dependencies';
-import { readQuery, type ReadScope } from '../../core/firestore';
+import { readDocument, readQuery, type ReadScope } from '../../core/firestore';
 import { requireDestination } from '../addressValidation';
 import { readUserRoute } from '../deposits/depositRoutes';
 import { readLastPrice } from '../transferStore';
@@ -27,7 +29,8 @@ import {
 } from './withdrawalLimits';
 
 function assertWithinLimits(
-  { asset, available, hold, isPaused }: WithdrawalLimits,
+  { asset, hold, isPaused }: WithdrawalLimits,
+  available: DecimalString,
   { symbol, amount }: WithdrawalInput,
 ): void {
   if (hold) {
@@ -90,15 +93,16 @@ export async function assessWithdrawal(
   input: WithdrawalInput & { quotedFee?: string },
 ) {
   const { symbol, amount, quotedFee } = input;
-  const [limits, lastPrice] = await Promise.all([
+  const [limits, balance, lastPrice] = await Promise.all([
     readWithdrawalLimits(scope, user, symbol),
+    readDocument(scope, 'balances', getBalanceId({ userId: user.id, symbol })),
     readLastPrice(scope, symbol),
   ]);
   const fee = limits.asset.withdrawFee;
   if (quotedFee !== undefined && quotedFee !== fee) {
     throw new RefusalError('withdrawal_fee_changed', { fee, symbol });
   }
-  assertWithinLimits(limits, input);
+  assertWithinLimits(limits, balance?.available ?? '0', input);
   const { destinationFields, isNewAddress } =
     symbol === KRW
       ? resolveBankDestination(user, input)

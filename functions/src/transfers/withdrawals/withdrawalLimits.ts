@@ -1,5 +1,4 @@
 import type { User } from '../../../../domain/auth/types';
-import { getBalanceId } from '../../../../domain/ledger/accounts';
 import { queryWithdrawalsAfter } from '../../../../domain/transfers/queries';
 import { findWithdrawalHold } from '../../../../domain/transfers/withdrawalHold';
 import {
@@ -15,21 +14,16 @@ import {
   type ReadScope,
 } from '../../core/firestore';
 
-/** Reads everything that limits the user's withdrawals of one asset. */
+/** Reads what limits the user's withdrawals of one asset, besides the balance. */
 export async function readWithdrawalLimits(
   scope: ServerDependencies & ReadScope,
   user: User,
   symbol: string,
 ) {
   const now = scope.clock.now();
-  const [asset, balance, pause, recentWithdrawals, passwordChangedAt] =
+  const [asset, pause, recentWithdrawals, passwordChangedAt] =
     await Promise.all([
       requireDocument(scope, 'assets', symbol),
-      readDocument(
-        scope,
-        'balances',
-        getBalanceId({ userId: user.id, symbol }),
-      ),
       readDocument(scope, 'withdrawalPauses', symbol),
       readQuery(
         scope,
@@ -40,7 +34,6 @@ export async function readWithdrawalLimits(
   return {
     now,
     asset,
-    available: balance?.available ?? '0',
     isPaused: pause !== undefined,
     hold: findWithdrawalHold({ ...user, passwordChangedAt }, now),
     rollingTotalKrw: calculateRollingTotal(recentWithdrawals),
