@@ -59,3 +59,35 @@ test('markets without data', async ({
   await app.navigate('MarketDetail', { marketId: 'btc_krw' });
   await captureScreen('market-halted', t('markets.haltedNotice'));
 });
+
+test('a market table whose listener fails', async ({
+  app,
+  captureScreen,
+  exchange,
+  page,
+  t,
+}) => {
+  await app.open(await seedActiveTrader(exchange));
+  await app.navigate('MarketDetail', { marketId: 'btc_krw' });
+  await page.getByText(t('markets.book.bid', { symbol: 'BTC' })).waitFor();
+  // Each later document listener fails just after its first snapshot.
+  await page.evaluate(() => {
+    const { database } = window.previewControls.services;
+    const { watchDocument } = database;
+    database.watchDocument = (collection, id, observer) =>
+      watchDocument(collection, id, {
+        ...observer,
+        onData(data) {
+          observer.onData(data);
+          observer.onError(new Error('Injected listener error'));
+        },
+      });
+  });
+
+  await app.pressControl(t('markets.trades.title'), 'tab');
+  const retryButton = page.getByRole('button', { name: t('common.retry') });
+  await retryButton.evaluate(button =>
+    button.scrollIntoView({ block: 'center' }),
+  );
+  await captureScreen('market-trades-error', retryButton);
+});
